@@ -1,1 +1,26 @@
-export const surfaces = {} as const;
+// What a driver typed is always a string's only variable: i18next could fill a later one into it.
+export const surfaces = {
+  parked: 'Parked',
+  notParked: 'Not parked',
+  noSpot: 'No spot saved',
+  tapToSave: 'Tap to save your spot',
+  save: 'Save',
+  saveSpot: 'Save spot',
+  findMyCar: 'Find my car',
+  yourCar: 'Your car',
+  bay: 'Bay {{bay}}',
+  away: '{{distance}} away at {{time}}',
+  until: 'Until {{time}}',
+  expired: 'Expired',
+  ranOut: 'Ran out at {{time}}',
+  answer: {
+    noSpot: 'You have no spot saved.',
+    onPlace: 'Your car is on {{facts}}.',
+    distanceOnly: 'Your car is {{away}}.',
+    bayOnly: 'Your car is in bay {{bay}}.',
+    nothingKnown: 'Your spot is saved. Open Baycrumb to find your car.',
+    level: 'level {{level}}',
+    groundLevel: 'ground level',
+    away: '{{distance}} away as of {{time}}',
+  },
+} as const;
