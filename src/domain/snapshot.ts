@@ -19,6 +19,7 @@ export type MeterSnapshot = {
  */
 export type Snapshot = {
   version: typeof SNAPSHOT_VERSION;
+  appName: string;
   parked: boolean;
   /** "Parked" or "Not parked", for where the place must stay hidden. */
   status: string;

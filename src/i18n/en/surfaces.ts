@@ -1,5 +1,6 @@
 // What a driver typed is always a string's only variable: i18next could fill a later one into it.
 export const surfaces = {
+  appName: 'Baycrumb',
   parked: 'Parked',
   notParked: 'Not parked',
   noSpot: 'No spot saved',

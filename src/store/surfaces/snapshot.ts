@@ -32,6 +32,7 @@ export function snapshotOf(facts: SnapshotFacts, wording: Wording): Snapshot {
   const sighting = lastSeen && sightingOf(lastSeen, units, wording);
   return {
     version: SNAPSHOT_VERSION,
+    appName: t('surfaces.appName'),
     parked: true,
     status: t('surfaces.parked'),
     title: spot.street ?? t('surfaces.yourCar'),
@@ -50,6 +51,7 @@ export function snapshotOf(facts: SnapshotFacts, wording: Wording): Snapshot {
 function emptySnapshot({ t }: Wording): Snapshot {
   return {
     version: SNAPSHOT_VERSION,
+    appName: t('surfaces.appName'),
     parked: false,
     status: t('surfaces.notParked'),
     title: t('surfaces.noSpot'),
