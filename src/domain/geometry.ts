@@ -9,6 +9,10 @@ export function toDegrees(radians: number): number {
   return (radians * 180) / Math.PI;
 }
 
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
 /** The same direction, from 0° up to 360°. */
 export function wrapDeg(angleDeg: number): number {
   return ((angleDeg % 360) + 360) % 360;
@@ -29,7 +33,7 @@ export function bearingBetween(from: Offset, to: Offset): number {
 }
 
 export function advance(from: Offset, bearingDeg: number, distanceM: number): Offset {
-  const radians = (bearingDeg * Math.PI) / 180;
+  const radians = toRadians(bearingDeg);
   return {
     eastM: from.eastM + distanceM * Math.sin(radians),
     northM: from.northM + distanceM * Math.cos(radians),

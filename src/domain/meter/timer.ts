@@ -72,6 +72,10 @@ export function wind({ spotId, current, winding, preferredLeadMin, nowMs }: Wind
   return { timer, capped: endMs < askedMs };
 }
 
+export function cancelled(timer: MeterTimer): MeterTimer {
+  return { ...timer, state: 'cancelled', notificationIds: [] };
+}
+
 export function phaseAt(timer: MeterTimer, nowMs: number): MeterPhase {
   const leftMs = expiryMs(timer) - nowMs;
   if (leftMs <= 0) return 'expired';

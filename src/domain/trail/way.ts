@@ -1,0 +1,36 @@
+import { closestOnSegment, metresBetween, type Offset } from '../geometry';
+import { least } from '../numbers';
+
+export type Position = Offset & { level: number | null };
+
+/** A trail point that knows its shortest way to the car. Only the car has no `next`. */
+export type Waypoint = Position & { next: Waypoint | null; toCarM: number };
+
+/** A straight stretch that can be walked in either direction. */
+export type Link = { from: Waypoint; to: Waypoint };
+
+/** The way back from anywhere: on to a link at `joinAt`, then from `first` along each `next`. */
+export type Way = { joinAt: Offset; first: Waypoint; toJoinM: number; distanceM: number };
+
+/** Places this close on one level are taken to have nothing between them. */
+export const WITHIN_REACH_M = 10;
+
+export function toCarThrough(position: Offset, waypoint: Waypoint): number {
+  return metresBetween(position, waypoint) + waypoint.toCarM;
+}
+
+export function wayAlong({ from, to }: Link, position: Offset): Way {
+  const joinAt = closestOnSegment(position, from, to);
+  const first = toCarThrough(joinAt, from) < toCarThrough(joinAt, to) ? from : to;
+  const toJoinM = metresBetween(position, joinAt);
+  return { joinAt, first, toJoinM, distanceM: toJoinM + toCarThrough(joinAt, first) };
+}
+
+/** Of the links about as near as the nearest, the one with the least left to walk. */
+export function shortestWay(links: Link[], position: Offset): Way | null {
+  const ways = links.map((link) => wayAlong(link, position));
+  const nearest = least(ways, (way) => way.toJoinM);
+  if (!nearest) return null;
+  const near = ways.filter((way) => way.toJoinM <= nearest.toJoinM + WITHIN_REACH_M);
+  return least(near, (way) => way.distanceM);
+}
