@@ -1,0 +1,42 @@
+import type { Locale } from '@/domain/locale';
+import type { AnalyticsSink } from './analyticsSink';
+import type { Clock } from './clock';
+import type { Crashes } from './crashes';
+import type { DatabaseFile } from './database/Database';
+import type { Display } from './display';
+import type { Geocoder } from './geocoder';
+import type { Haptics } from './haptics';
+import type { Lifecycle } from './lifecycle';
+import type { Location } from './location';
+import type { Network } from './network';
+import type { Notifier } from './notifier';
+import type { OtherApps } from './otherApps';
+import type { Permitted } from './permission';
+import type { Photos } from './photos';
+import type { Requests } from './requests';
+import type { Sensors } from './sensors';
+import type { Surfaces } from './surfaces';
+
+/** Everything the app needs from the phone. An entry point builds one and hands it in. */
+export type Services = {
+  analyticsSink: AnalyticsSink;
+  camera: Permitted;
+  clock: Clock;
+  crashes: Crashes;
+  databaseFile: DatabaseFile;
+  display: Display;
+  exactAlarms: Permitted;
+  geocoder: Geocoder;
+  haptics: Haptics;
+  lifecycle: Lifecycle;
+  locale: Locale;
+  location: Location;
+  network: Network;
+  newId(): string;
+  notifier: Notifier;
+  otherApps: OtherApps;
+  photos: Photos;
+  requests: Requests;
+  sensors: Sensors;
+  surfaces: Surfaces;
+};
