@@ -1,4 +1,5 @@
 import { measures } from './measures';
+import { meter, reminder } from './meter';
 import { surfaces } from './surfaces';
 
-export const en = { measures, surfaces } as const;
+export const en = { measures, meter, reminder, surfaces } as const;

@@ -1,0 +1,19 @@
+import { canLocate } from '@/domain/access';
+import type { State } from '../state';
+
+/** Sensors run only while the app is in use. */
+export function selectIsSensing({ device, settings }: State): boolean {
+  return device.foreground && settings.onboarded;
+}
+
+export function selectMayUseLocation(state: State): boolean {
+  return selectIsSensing(state) && canLocate(state.device.access.location);
+}
+
+export function selectMayUseMotion(state: State): boolean {
+  return selectIsSensing(state) && state.device.access.motion === 'granted';
+}
+
+export function selectCanCountSteps({ device: { access, hardware } }: State): boolean {
+  return access.motion === 'granted' && hardware.pedometer && hardware.compass;
+}
