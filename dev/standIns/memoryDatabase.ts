@@ -1,0 +1,44 @@
+import initSqlJs, { type BindParams, type Database } from 'sql.js';
+import type { DatabaseFile } from '@/services/database/Database';
+import type { Sql, SqlValue } from '@/services/database/sql';
+
+export type MemoryDatabase = DatabaseFile & {
+  sql: Sql;
+  /** The database file. Reading it closes the connection, so a transaction under way is lost. */
+  bytes(): Uint8Array;
+};
+
+/** Real SQLite for Node, behind the same methods as expo-sqlite. */
+export async function createMemoryDatabase(bytes?: Uint8Array): Promise<MemoryDatabase> {
+  const sqlite = await initSqlJs();
+  let database: Database = new sqlite.Database(bytes);
+
+  async function getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]> {
+    const statement = database.prepare(source, params as BindParams);
+    try {
+      const rows: Row[] = [];
+      while (statement.step()) rows.push(statement.getAsObject() as Row);
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  const sql: Sql = {
+    execAsync: async (source) => void database.exec(source),
+    runAsync: getAllAsync,
+    getAllAsync,
+    getFirstAsync: async <Row>(source: string, params: SqlValue[]) =>
+      (await getAllAsync<Row>(source, params))[0] ?? null,
+  };
+
+  return {
+    sql,
+    open: async () => sql,
+    async erase() {
+      database.close();
+      database = new sqlite.Database();
+    },
+    bytes: () => database.export(),
+  };
+}

@@ -1,0 +1,22 @@
+import { SECOND_MS } from '@/domain/time';
+import type { ScenarioEvent } from '../../dev/scenarios/format';
+import { openHeadless, passTimeUntil, settle } from '../../dev/scenarios/headless';
+import { createMemoryDatabase } from '../../dev/standIns/memoryDatabase';
+import { createPhone } from '../../dev/standIns/phone';
+import { reportOn, type Report } from './report';
+
+const START_MS = Date.parse('2027-01-04T09:00:00Z');
+
+/** Plays the events to a fresh install, and returns one report for each `report` among them. */
+export async function replay(events: ScenarioEvent[]): Promise<Report[]> {
+  const phone = createPhone(await createMemoryDatabase(), START_MS);
+  const stage = await openHeadless(phone);
+  const reports: Report[] = [];
+  for (const event of events) {
+    await passTimeUntil(phone.clock, START_MS + Math.round(event.t * SECOND_MS));
+    await stage.play(event);
+    await settle();
+    if (event.type === 'report') reports.push(await reportOn(stage));
+  }
+  return reports;
+}
