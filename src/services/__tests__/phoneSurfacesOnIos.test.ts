@@ -5,7 +5,13 @@ import { widgetTimeline, type LiveStatusProps } from '@/widgets/props';
 import { storeSnapshot } from '../../../modules/baycrumb-native';
 import { phoneSurfaces } from '../phoneSurfaces.ios';
 
-type Activity = { props: LiveStatusProps; url: string; staleDate?: Date; startedAtMs: number };
+type Activity = {
+  props: LiveStatusProps;
+  url: string;
+  staleDate?: Date;
+  startedAtMs: number;
+  endedByIos?: boolean;
+};
 
 const mockUpdateTimeline = jest.fn();
 let mockActivities: Activity[] = [];
@@ -18,19 +24,32 @@ jest.mock('expo-widgets', () => ({
   createLiveActivity: () => ({
     start(props: LiveStatusProps, url: string, staleDate?: Date) {
       if (mockStartError) throw mockStartError;
-      mockActivities.push({ props, url, staleDate, startedAtMs: Date.now() });
+      const activity = { props, url, staleDate, startedAtMs: Date.now() };
+      mockActivities.push(activity);
+      return mockHandleFor(activity);
     },
-    getInstances: () =>
-      mockActivities.map((activity) => ({
-        async update(props: LiveStatusProps, staleDate?: Date) {
-          Object.assign(activity, { props, staleDate });
-        },
-        async end() {
-          mockActivities = mockActivities.filter((other) => other !== activity);
-        },
-      })),
+    getInstances: () => mockActivities.filter(({ endedByIos }) => !endedByIos).map(mockHandleFor),
   }),
 }));
+
+function mockHandleFor(activity: Activity) {
+  return {
+    async update(props: LiveStatusProps, staleDate?: Date) {
+      Object.assign(activity, { props, staleDate });
+    },
+    async end() {
+      if (!mockActivities.includes(activity)) {
+        throw Object.assign(new Error(), { code: 'ERR_LIVE_ACTIVITY_NOT_FOUND' });
+      }
+      mockActivities = mockActivities.filter((other) => other !== activity);
+    },
+  };
+}
+
+function passNineHours(): void {
+  jest.setSystemTime(NOW_MS + 9 * 60 * MINUTE_MS);
+  for (const activity of mockActivities) activity.endedByIos = true;
+}
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW_MS });
@@ -121,6 +140,31 @@ describe('the live status', () => {
     await phoneSurfaces.publish(NOT_PARKED);
 
     expect(mockActivities).toEqual([]);
+  });
+
+  it('leaves the lock screen when parking ends after the 8-hour limit', async () => {
+    await phoneSurfaces.publish(PARKED);
+    passNineHours();
+
+    await phoneSurfaces.publish(NOT_PARKED);
+
+    expect(mockActivities).toEqual([]);
+  });
+
+  it('is not doubled when the app is opened after the 8-hour limit', async () => {
+    await phoneSurfaces.publish(PARKED);
+    passNineHours();
+
+    await phoneSurfaces.publish(PARKED);
+
+    expect(mockActivities).toMatchObject([{ startedAtMs: Date.now() }]);
+  });
+
+  it('is no failure to end when the driver has swiped it away', async () => {
+    await phoneSurfaces.publish(PARKED);
+    mockActivities = [];
+
+    await expect(phoneSurfaces.publish(NOT_PARKED)).resolves.toBeUndefined();
   });
 
   it('still starts when the widget fails', async () => {
