@@ -28,6 +28,15 @@ const config: ExpoConfig = {
     deploymentTarget: '18.0',
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          // expo-widgets writes to the app group's UserDefaults, and declares no reason itself.
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APP_ID,

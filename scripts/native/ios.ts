@@ -76,6 +76,11 @@ export const iosChecks: Checks = {
     }
   },
 
+  "iOS: the privacy manifest gives a reason for the app group's defaults": () => {
+    assert.ok(filesInPhase(APP, 'PBXResourcesBuildPhase').includes('PrivacyInfo.xcprivacy'));
+    assertContains(`ios/${APP}/PrivacyInfo.xcprivacy`, '<string>1C8F.1</string>');
+  },
+
   'iOS: reminders may be time-sensitive': () => {
     assertContains(entitlementsOf(APP), 'usernotifications.time-sensitive</key><true/>');
   },
