@@ -1,6 +1,6 @@
-import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { withDangerousMod, type ConfigPlugin } from 'expo/config-plugins';
 
 const LAST_WIDGET = 'WidgetLiveActivity()';
 

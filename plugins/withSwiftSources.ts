@@ -1,6 +1,6 @@
-import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 import { copyFileSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { IOSConfig, withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 
 const EXTENSION_TARGET = 'ExpoWidgetsTarget';
 

@@ -1,7 +1,7 @@
-import type { ExpoConfig } from 'expo/config';
-import type { AndroidConfig } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
+import type { ExpoConfig } from 'expo/config';
+import type { AndroidConfig } from 'expo/config-plugins';
 import { LIGHT } from '@/theme/palette';
 
 const ROOT = join(__dirname, '../..');

@@ -1,6 +1,6 @@
-import { XML } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { basename, dirname } from 'node:path';
+import { XML } from 'expo/config-plugins';
 import { linkTo } from '@/domain/links';
 import { LIGHT, type Palette } from '@/theme/palette';
 import config from '../../app.config';

@@ -1,6 +1,6 @@
-import { IOSConfig, type XcodeProject } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { basename } from 'node:path';
+import { IOSConfig, type XcodeProject } from 'expo/config-plugins';
 import config from '../../app.config';
 import { assertContains, captures, filesIn, read, type Checks } from './check';
 

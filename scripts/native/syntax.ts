@@ -1,7 +1,7 @@
+import assert from 'node:assert/strict';
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
-import assert from 'node:assert/strict';
 import { filesIn, KOTLIN, MODULE, read, type Checks } from './check';
 
 registerDynamicLanguage({ kotlin, swift });
