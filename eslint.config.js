@@ -1,6 +1,6 @@
+const { readdirSync } = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
-const { readdirSync } = require('node:fs');
 
 /** A layer may import only the ones after it. */
 const LAYERS = [
@@ -59,7 +59,18 @@ const TESTS = ['**/__tests__/**', '__integration__/**', 'test/**'];
 module.exports = defineConfig([
   { ignores: ['ios', 'android', 'dist', '**/.expo'] },
   expo,
-  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -13,6 +13,9 @@ export type Access = {
 
 export type AccessKind = keyof Access;
 
+/** The ones that the system has a prompt for, in the order they are asked. */
+export const PROMPTED_KINDS: AccessKind[] = ['location', 'motion', 'camera', 'notifications'];
+
 /** The sensors that this phone was built with. */
 export type Hardware = { pedometer: boolean; compass: boolean; barometer: boolean };
 

@@ -14,8 +14,11 @@ export function startOfMinuteMs(timeMs: number): number {
   return Math.floor(timeMs / MINUTE_MS) * MINUTE_MS;
 }
 
+export function startOfDayMs(timeMs: number): number {
+  return new Date(timeMs).setHours(0, 0, 0, 0);
+}
+
 /** Local midnights crossed from one instant to another: 1 for tomorrow, −1 for yesterday. */
 export function calendarDaysBetween(fromMs: number, toMs: number): number {
-  const midnightMs = (timeMs: number): number => new Date(timeMs).setHours(0, 0, 0, 0);
-  return Math.round((midnightMs(toMs) - midnightMs(fromMs)) / (MINUTES_PER_DAY * MINUTE_MS));
+  return Math.round((startOfDayMs(toMs) - startOfDayMs(fromMs)) / (MINUTES_PER_DAY * MINUTE_MS));
 }

@@ -116,6 +116,13 @@ export class Format {
     return this.t('measures.level', { level: this.levelNumber(level) });
   }
 
+  /** "a, b and c". */
+  list(items: string[]): string {
+    const last = items.at(-1) ?? '';
+    const others = items.slice(0, -1).join(', ');
+    return others ? this.t('measures.listOf', { others, last }) : last;
+  }
+
   /** Always with decimal points, which is the form maps apps accept. */
   coordinates({ lat, lon }: Place): string {
     return [lat, lon].map((degrees) => roundTo(degrees, 0.00001).toFixed(5)).join(', ');

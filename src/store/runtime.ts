@@ -14,6 +14,7 @@ import { shellRoutines } from './shell/routines';
 import { rootReducer, type State } from './state';
 import { surfaceRoutines } from './surfaces/routines';
 import type { Dispatch, StoreAccess, Toolkit } from './thunk';
+import { pocketTaps } from './tracking/pocketTaps';
 import { trackingRoutines } from './tracking/routines';
 import { Tracker } from './tracking/Tracker';
 
@@ -23,6 +24,7 @@ export type Runtime = { store: StoreAccess & Store<State>; toolkit: Toolkit; sto
 const ROUTINES = [
   ...deviceRoutines,
   ...trackingRoutines,
+  pocketTaps,
   ...parkingRoutines,
   ...meterRoutines,
   ...surfaceRoutines,

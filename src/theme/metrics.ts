@@ -10,6 +10,7 @@ export const TYPE = {
   display: { fontFamily: FONT.medium, fontSize: 34, lineHeight: 40 },
   title: { fontFamily: FONT.medium, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: FONT.medium, fontSize: 18, lineHeight: 24 },
+  large: { fontFamily: FONT.regular, fontSize: 18, lineHeight: 24 },
   strong: { fontFamily: FONT.medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 22 },
   smallStrong: { fontFamily: FONT.medium, fontSize: 14, lineHeight: 20 },

@@ -1,4 +1,11 @@
-import { MINUTE_MS, MINUTES_PER_DAY, SECOND_MS, toIso, type IsoTime } from '../time';
+import {
+  MINUTE_MS,
+  MINUTES_PER_DAY,
+  SECOND_MS,
+  startOfMinuteMs,
+  toIso,
+  type IsoTime,
+} from '../time';
 
 export type MeterTimer = {
   spotId: string;
@@ -85,5 +92,5 @@ export function phaseAt(timer: MeterTimer, nowMs: number): MeterPhase {
 /** When to set off to be back in time, or null when the walk is too short to plan for. */
 export function leaveByMs(timer: MeterTimer, walkM: number): number | null {
   const walkMs = (walkM / WALKING_SPEED_MPS) * SECOND_MS;
-  return walkMs > SHORT_WALK_MS ? expiryMs(timer) - walkMs : null;
+  return walkMs > SHORT_WALK_MS ? startOfMinuteMs(expiryMs(timer) - walkMs) : null;
 }

@@ -32,3 +32,7 @@ export function directionOf(bearingDeg: number, headingDeg: number | null): Dire
   const sector = Math.round(wrapDeg(bearingDeg - (headingDeg ?? 0)) / SECTOR_DEG);
   return names[sector] ?? names[0];
 }
+
+export function isRelative(direction: Direction): boolean {
+  return RELATIVE.some((name) => name === direction);
+}

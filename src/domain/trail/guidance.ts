@@ -11,6 +11,7 @@ export type Guidance = {
   stage: 'walking' | 'atStairs' | 'nearby' | 'arrived';
   /** The length of the straight line, when that is worth offering. */
   shortcutM: number | null;
+  isStraight: boolean;
 };
 
 const LOOK_AHEAD_M = 15;
@@ -26,7 +27,13 @@ export function guide({ walker, way, carLevel, goingStraight }: Situation): Guid
   const closeness = onCarLevel ? closenessAt(straightM, walker.doubtM) : 'walking';
   if (goingStraight && onCarLevel) {
     const bearingDeg = bearingBetween(walker, ORIGIN);
-    return { distanceM: straightM, bearingDeg, stage: closeness, shortcutM: null };
+    return {
+      distanceM: straightM,
+      bearingDeg,
+      stage: closeness,
+      shortcutM: null,
+      isStraight: true,
+    };
   }
 
   const { target, isStairs } = aim(walker, way);
@@ -38,7 +45,13 @@ export function guide({ walker, way, carLevel, goingStraight }: Situation): Guid
     bearingDeg: bearingBetween(walker, target),
     stage: atStairs && !onCarLevel ? 'atStairs' : closeness,
     shortcutM: onCarLevel && isShortcut ? straightM : null,
+    isStraight: false,
   };
+}
+
+/** Whether there is a way to the car with some of it still to walk. */
+export function isGuiding(guidance: Guidance | null): boolean {
+  return guidance !== null && guidance.stage !== 'arrived';
 }
 
 function closenessAt(straightM: number, doubtM: number): Guidance['stage'] {

@@ -27,7 +27,7 @@ export function saveSpot(replacingId?: string): Thunk<Promise<unknown>> {
     return dispatch(
       withDatabase('saveFailed', async (sql) => {
         const { parking, meter } = getState();
-        const isSecondTap = parking.spot?.id !== replacingId;
+        const isSecondTap = parking.spot !== null && parking.spot.id !== replacingId;
         if (isSecondTap) return;
 
         const replaced = parking.spot && { spot: parking.spot, timer: meter.timer };

@@ -1,4 +1,4 @@
-import type { AccessKind } from '@/domain/access';
+import { PROMPTED_KINDS } from '@/domain/access';
 import type { Settings } from '@/domain/settings';
 import { putSettings } from '@/services/database/settings';
 import { withDatabase, type Attempt } from '../attempt';
@@ -14,9 +14,9 @@ export function changeSettings(change: Partial<Settings>): Attempt {
 }
 
 /** Shows the system's prompts one after another, and goes on whatever the answers are. */
-export function finishOnboarding(kinds: AccessKind[]): Attempt {
+export function finishOnboarding(): Attempt {
   return async (dispatch) => {
-    for (const kind of kinds) await dispatch(askFor(kind));
+    for (const kind of PROMPTED_KINDS) await dispatch(askFor(kind));
     return dispatch(changeSettings({ onboarded: true }));
   };
 }

@@ -22,6 +22,7 @@ type ShellState = {
   request: RequestedAction | null;
   /** The screen that an answered request leads to, until it is shown. */
   destination: 'Park' | 'Find' | null;
+  prefersGrid: boolean;
 };
 
 const initialState: ShellState = {
@@ -29,6 +30,7 @@ const initialState: ShellState = {
   notice: null,
   request: null,
   destination: null,
+  prefersGrid: false,
 };
 
 export const shellSlice = createSlice({
@@ -47,6 +49,9 @@ export const shellSlice = createSlice({
     destinationChanged(state, { payload }: PayloadAction<ShellState['destination']>) {
       state.destination = payload;
     },
+    gridChosen(state, { payload }: PayloadAction<boolean>) {
+      state.prefersGrid = payload;
+    },
   },
   extraReducers: (builder) =>
     builder.addCase(dataLoaded, (state) => {
@@ -54,5 +59,5 @@ export const shellSlice = createSlice({
     }),
 });
 
-export const { launchFailed, noticeChanged, requestChanged, destinationChanged } =
+export const { launchFailed, noticeChanged, requestChanged, destinationChanged, gridChosen } =
   shellSlice.actions;

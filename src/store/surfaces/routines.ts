@@ -1,7 +1,7 @@
 import { attempt, type Attempt } from '../attempt';
 import type { Routine } from '../routine';
 import { selectIsReady } from '../shell/selectors';
-import { snapshotOf } from './snapshot';
+import { roundAwayM, snapshotOf } from './snapshot';
 
 function publishSnapshot(): Attempt {
   return attempt(null, ({ getState, queues, surfaces, wording }) =>
@@ -25,7 +25,7 @@ export const surfaceRoutines: Routine[] = [
       parking.spot,
       meter.timer?.expiresAt,
       meter.timer?.state,
-      lastSeen && Math.round(lastSeen.awayM / 10),
+      lastSeen && roundAwayM(lastSeen.awayM, settings.units),
       lastSeen?.atMs,
       settings.units,
       // A Live Activity can start only in the foreground, and Android's needs the permission.

@@ -48,6 +48,11 @@ export function snapshotOf(facts: SnapshotFacts, wording: Wording): Snapshot {
   };
 }
 
+export function roundAwayM(awayM: number, units: Units): number {
+  const stepM = DISTANCE_STEP_M[units];
+  return Math.max(stepM, roundTo(awayM, stepM));
+}
+
 function emptySnapshot({ t }: Wording): Snapshot {
   return {
     version: SNAPSHOT_VERSION,
@@ -69,9 +74,7 @@ function sightingOf(
   units: Units,
   { format }: Wording,
 ): { distance: string; time: string } {
-  const stepM = DISTANCE_STEP_M[units];
-  const roundedM = Math.max(stepM, roundTo(awayM, stepM));
-  return { distance: format.distance(roundedM, units), time: format.clock(atMs) };
+  return { distance: format.distance(roundAwayM(awayM, units), units), time: format.clock(atMs) };
 }
 
 function meterOf(timer: MeterTimer, { t, format }: Wording): MeterSnapshot {

@@ -20,6 +20,7 @@ export class TrailKeeper {
   lastPoint: TrailPoint;
   isFailing = false;
   private hasGap: boolean;
+  private newestCheckpoint: Checkpoint | null = null;
   private readonly spotId: string;
   private readonly dispatch: Dispatch;
 
@@ -72,7 +73,10 @@ export class TrailKeeper {
   }
 
   saveProgress(checkpoint: Checkpoint, baseline: Baseline | null): Promise<boolean> {
+    this.newestCheckpoint = checkpoint;
     return this.write(async (sql, spot) => {
+      // On a slow disk these would queue up in front of the driver's next tap.
+      if (checkpoint !== this.newestCheckpoint) return;
       await putCheckpoint(sql, spot.id, checkpoint);
       if (baseline) await putBaseline(sql, spot.id, baseline);
     });

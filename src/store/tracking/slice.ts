@@ -4,9 +4,10 @@ import { NOWHERE, type MaybePlace } from '@/domain/place';
 import type { Walker } from '@/domain/position/walker';
 import { startOfMinuteMs } from '@/domain/time';
 import type { Direction } from '@/domain/trail/direction';
-import type { Guidance } from '@/domain/trail/guidance';
+import { isGuiding, type Guidance } from '@/domain/trail/guidance';
 import type { Stroke } from '@/domain/trail/sketch';
 import { dataLoaded } from '../dataLoaded';
+import { foregroundChanged } from '../device/slice';
 import { parkingEnded, saveUndone, spotSaved } from '../parking/slice';
 
 export type Signal = 'good' | 'weak' | 'none';
@@ -32,6 +33,7 @@ type TrackingState = Sighting & {
   lastSeen: { awayM: number; atMs: number } | null;
   finding: boolean;
   goingStraight: boolean;
+  pocketMode: boolean;
 };
 
 const NO_WALK = {
@@ -41,6 +43,7 @@ const NO_WALK = {
   sketch: [],
   lastSeen: null,
   goingStraight: false,
+  pocketMode: false,
 };
 
 const initialState: TrackingState = {
@@ -60,6 +63,7 @@ export const trackingSlice = createSlice({
     sighted(state, { payload }: PayloadAction<{ sighting: Sighting; atMs: number }>) {
       const { sighting, atMs } = payload;
       Object.assign(state, sighting);
+      if (!isGuiding(sighting.guidance)) state.pocketMode = false;
       if (!sighting.walker) return;
       state.lastSeen = {
         awayM: metresBetween(sighting.walker, ORIGIN),
@@ -72,15 +76,24 @@ export const trackingSlice = createSlice({
     findingChanged(state, { payload }: PayloadAction<boolean>) {
       state.finding = payload;
       state.goingStraight = false;
+      state.pocketMode = false;
     },
     shortcutChosen(state, { payload }: PayloadAction<boolean>) {
       state.goingStraight = payload;
     },
+    pocketModeChanged(state, { payload }: PayloadAction<boolean>) {
+      state.pocketMode = payload;
+    },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(dataLoaded, spotSaved, saveUndone, parkingEnded), (state) => {
-      Object.assign(state, NO_WALK);
-    }),
+    builder
+      .addCase(foregroundChanged, (state, { payload: foreground }) => {
+        state.pocketMode &&= foreground;
+      })
+      .addMatcher(isAnyOf(dataLoaded, spotSaved, saveUndone, parkingEnded), (state) => {
+        Object.assign(state, NO_WALK);
+      }),
 });
 
-export const { sighted, trailSketched, findingChanged, shortcutChosen } = trackingSlice.actions;
+export const { sighted, trailSketched, findingChanged, shortcutChosen, pocketModeChanged } =
+  trackingSlice.actions;

@@ -1,0 +1,15 @@
+export const history = {
+  subtitle: 'Kept only on this phone',
+  empty: 'No past parking yet',
+  emptyDetail: 'A spot appears here when you end parking.',
+  summary: '{{when}} · {{duration}}',
+  moreFailed: 'Older spots could not be loaded',
+  trailFailed: 'The walk could not be loaded',
+  parked: 'Parked',
+  ended: 'Ended',
+  duration: 'Duration',
+  delete: 'Delete',
+  deleteQuestion: 'Delete this spot?',
+  deleteDetail: 'Its walk, note and photo go with it, for good.',
+  deleteConfirm: 'Delete spot',
+} as const;
