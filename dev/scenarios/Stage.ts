@@ -11,6 +11,7 @@ import type { ScenarioEvent } from './format';
 /** The app running on a stand-in phone, ready to have a scenario's events played to it. */
 export class Stage {
   runtime: Runtime;
+  launches = 1;
   readonly phone: StandInPhone;
   private readonly hasScreens: boolean;
 
@@ -24,6 +25,7 @@ export class Stage {
     this.runtime.stop();
     this.phone.foreground.set(true);
     this.runtime = startRuntime(this.phone);
+    this.launches += 1;
   }
 
   /** Applies the event now. Moving the clock to its time is up to the caller. */

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { LONGEST_MIN } from '@/domain/meter/timer';
 import { HIGHEST_LEVEL, LOWEST_LEVEL } from '@/domain/position/level';
 import { SHORTEST_CM, TALLEST_CM } from '@/domain/typing/height';
+import { z } from 'zod';
 
 const LONGEST_SCENARIO_S = 366 * 24 * 3600;
 

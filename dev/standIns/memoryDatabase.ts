@@ -1,6 +1,6 @@
-import initSqlJs, { type BindParams, type Database } from 'sql.js';
 import type { DatabaseFile } from '@/services/database/Database';
 import type { Sql, SqlValue } from '@/services/database/sql';
+import initSqlJs, { type BindParams, type Database } from 'sql.js';
 
 export type MemoryDatabase = DatabaseFile & {
   sql: Sql;

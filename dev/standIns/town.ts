@@ -8,5 +8,5 @@ const BLOCK_M = 200;
 
 export function streetNear(place: Place): string {
   const block = Math.round(Math.abs(offsetOf(place, TOWN_CENTRE).eastM) / BLOCK_M);
-  return STREETS[block] ?? 'Airport Way';
+  return STREETS[block] ?? 'Queen Elizabeth the Queen Mother Multi-Storey Approach Road';
 }
