@@ -24,7 +24,12 @@ const project = (platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testMatch,
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The same file that Metro picks. Jest would take the compiled one, and a second copy of the library.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   transformIgnorePatterns: [`node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`],
 });
 

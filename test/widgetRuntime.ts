@@ -1,9 +1,9 @@
-import type { LiveActivityLayout, WidgetFamily } from 'expo-widgets';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { createContext, runInContext, type Context } from 'node:vm';
+import type { LiveActivityLayout, WidgetFamily } from 'expo-widgets';
 import type { Snapshot } from '@/domain/snapshot';
 import LiveStatus from '@/widgets/LiveStatus';
 import ParkingWidget from '@/widgets/ParkingWidget';

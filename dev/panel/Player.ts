@@ -33,7 +33,9 @@ export class Player {
   async run(): Promise<never> {
     for (;;) {
       await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
-      await this.playUntil(this.playedS + ((this.isBusy ? this.speed : 1) * FRAME_MS) / SECOND_MS);
+      const frameS = ((this.isBusy ? this.speed : 1) * FRAME_MS) / SECOND_MS;
+      // Hours with the phone put away hold no events, and are skipped.
+      await this.playUntil(Math.max(this.playedS + frameS, this.queue[0]?.t ?? 0));
     }
   }
 

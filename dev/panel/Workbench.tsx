@@ -1,7 +1,7 @@
-import { memo, useEffect, useReducer, useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import App from '@/App';
 import type { Views } from '@/services/Views';
+import { memo, useEffect, useReducer, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Panel from './Panel';
 import type { Player } from './Player';
 

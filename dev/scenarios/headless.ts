@@ -1,7 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
+import { SECOND_MS } from '@/domain/time';
 import { changeSettings } from '@/store/settings/change';
 import type { StandInClock } from '../standIns/clock';
 import type { StandInPhone } from '../standIns/phone';
+import type { ScenarioEvent } from './format';
 import { Stage } from './Stage';
 
 /** No stand-in does real I/O, so everything under way has finished after one turn of the loop. */
@@ -16,6 +18,13 @@ export async function passTimeUntil(clock: StandInClock, timeMs: number): Promis
     await settle();
   }
   clock.advanceTo(timeMs);
+}
+
+/** Plays one event at its time, counted from `startMs`, and lets it settle. */
+export async function playAt(stage: Stage, event: ScenarioEvent, startMs: number): Promise<void> {
+  await passTimeUntil(stage.phone.clock, startMs + Math.round(event.t * SECOND_MS));
+  await stage.play(event);
+  await settle();
 }
 
 /** The app with no screens, launched and past onboarding. */

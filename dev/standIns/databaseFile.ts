@@ -1,5 +1,5 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { DatabaseFile } from '@/services/database/Database';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 const NAME = 'baycrumb-dev.db';
 

@@ -1,7 +1,7 @@
+import type { ViewfinderProps, Views } from '@/services/Views';
 import { Image } from 'expo-image';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { ViewfinderProps, Views } from '@/services/Views';
 import { baySign } from './baySign';
 import type { StandInPhotos } from './photos';
 

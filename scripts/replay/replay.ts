@@ -1,6 +1,5 @@
-import { SECOND_MS } from '@/domain/time';
 import type { ScenarioEvent } from '../../dev/scenarios/format';
-import { openHeadless, passTimeUntil, settle } from '../../dev/scenarios/headless';
+import { openHeadless, playAt } from '../../dev/scenarios/headless';
 import { createMemoryDatabase } from '../../dev/standIns/memoryDatabase';
 import { createPhone } from '../../dev/standIns/phone';
 import { reportOn, type Report } from './report';
@@ -13,9 +12,7 @@ export async function replay(events: ScenarioEvent[]): Promise<Report[]> {
   const stage = await openHeadless(phone);
   const reports: Report[] = [];
   for (const event of events) {
-    await passTimeUntil(phone.clock, START_MS + Math.round(event.t * SECOND_MS));
-    await stage.play(event);
-    await settle();
+    await playAt(stage, event, START_MS);
     if (event.type === 'report') reports.push(await reportOn(stage));
   }
   return reports;

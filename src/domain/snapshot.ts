@@ -36,7 +36,7 @@ export type Snapshot = {
   /** "Save spot" or "Find my car". */
   actionLabel: string;
   actionLink: string;
-  /** "240 m away at 14:02". */
+  /** "240 m away on 7 Jan, 14:02". */
   away?: string;
   /** For home screen widgets only, because anyone can read a lock screen. */
   note?: string;

@@ -73,12 +73,14 @@ export class Format {
 
   clock(timeMs: number): string {
     // A formatter kept between calls would keep the time zone it was made in.
-    return new Date(timeMs).toLocaleTimeString(
+    const time = new Date(timeMs).toLocaleTimeString(
       this.locale.tag,
       this.locale.uses24HourClock
         ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
         : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
     );
+    // Hermes on Android may count the hour after midnight as 24.
+    return time.replace(/^24/, '00');
   }
 
   /** A clock time in the next 24 hours: "15:29" or "00:25 tomorrow". */

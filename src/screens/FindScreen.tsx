@@ -21,7 +21,7 @@ export default function FindScreen({ spot }: Props): ReactNode {
   useFinding();
   return (
     <Page
-      header={<TitleBar title={t('spot.find')} exit="back" />}
+      header={<TitleBar title={t('spot.find')} subtitle={spot.street ?? undefined} exit="back" />}
       footer={
         <>
           <EndOnArrival />

@@ -21,14 +21,13 @@ const EVERY_FIX: ExpoLocation.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-function fixOf({ coords, timestamp }: ExpoLocation.LocationObject): Fix | null {
+function fixOf(coords: ExpoLocation.LocationObjectCoords, atMs: number): Fix | null {
   const { latitude, longitude, accuracy, speed } = coords;
   if (accuracy === null || accuracy <= 0) return null;
   return {
     lat: latitude,
     lon: longitude,
-    // A cached fix keeps its age. Satellite time can run a little ahead of the phone's.
-    atMs: Math.min(timestamp, Date.now()),
+    atMs,
     accuracyM: accuracy,
     speedMps: speed !== null && speed >= 0 ? speed : null,
   };
@@ -57,8 +56,13 @@ export const phoneLocation: Location = {
   },
 
   watchFixes(listener) {
-    function report(location: ExpoLocation.LocationObject): void {
-      const fix = fixOf(location);
+    let previousTimestamp = Infinity;
+    function report({ coords, timestamp }: ExpoLocation.LocationObject): void {
+      // The first fix may be a cached one, so it keeps its age. Android can stamp fixes with
+      // satellite time, by which all would look old on a phone whose clock runs fast.
+      const isLive = Platform.OS === 'android' && timestamp > previousTimestamp;
+      previousTimestamp = timestamp;
+      const fix = fixOf(coords, isLive ? Date.now() : Math.min(timestamp, Date.now()));
       if (fix) listener(fix);
     }
     return keepWatching((onError) => ExpoLocation.watchPositionAsync(EVERY_FIX, report, onError));

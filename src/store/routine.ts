@@ -39,5 +39,6 @@ export function startRoutine(routine: Routine, store: Subscribable, toolkit: Too
   return () => {
     unsubscribe();
     stop?.();
+    stop = undefined;
   };
 }

@@ -1,5 +1,6 @@
 import RBush, { type BBox } from 'rbush';
 import knn from 'rbush-knn';
+import { least } from '../numbers';
 import { mayBeSameLevel } from '../position/level';
 import type { Link, Position } from './way';
 
@@ -12,7 +13,6 @@ const SQUARE_SEARCH_UP_TO_M = 25;
 export class LinkIndex {
   private readonly trees = new Map<number | null, Tree>();
 
-  /** Stairs belong to the levels at both of their ends. */
   add({ from, to }: Link): void {
     const entry = {
       from,
@@ -22,8 +22,14 @@ export class LinkIndex {
       minY: Math.min(from.northM, to.northM),
       maxY: Math.max(from.northM, to.northM),
     };
-    this.treeFor(from.level).insert(entry);
-    if (to.level !== from.level) this.treeFor(to.level).insert(entry);
+    for (const level of levelsBetween(from.level, to.level)) this.treeFor(level).insert(entry);
+  }
+
+  /** The level itself if the trail reaches it, and the closest one that it does otherwise. */
+  closestLevel(level: number | null): number | null {
+    if (level === null) return null;
+    const known = [...this.trees.keys()].filter((own) => own !== null);
+    return this.trees.has(null) ? level : least(known, (own) => Math.abs(own - level));
   }
 
   /** A few links that are roughly the nearest, good for bounding a search. */
@@ -55,4 +61,12 @@ export class LinkIndex {
   private treesOn(level: number | null): Tree[] {
     return [...this.trees].filter(([own]) => mayBeSameLevel(own, level)).map(([, tree]) => tree);
   }
+}
+
+/** A lift or stairs can be joined on every level that it passes. */
+function levelsBetween(one: number | null, other: number | null): (number | null)[] {
+  if (one === other) return [one];
+  if (one === null || other === null) return [one, other];
+  const lowest = Math.min(one, other);
+  return Array.from({ length: Math.abs(one - other) + 1 }, (_, above) => lowest + above);
 }

@@ -40,12 +40,8 @@ export class Route {
     }
   }
 
-  /** From a level that the trail never visited, it leads to the nearest part on any level. */
-  wayFrom(position: Position): Way | null {
-    return this.wayOnLevel(position) ?? this.wayOnLevel({ ...position, level: null });
-  }
-
-  private wayOnLevel(position: Position): Way | null {
+  wayFrom({ eastM, northM, level }: Position): Way | null {
+    const position = { eastM, northM, level: this.links.closestLevel(level) };
     const distancesM = this.links.closeTo(position).map((link) => wayAlong(link, position).toJoinM);
     const radiusM = Math.min(...distancesM) + WITHIN_REACH_M;
     return shortestWay(this.links.around(position, radiusM), position);

@@ -1,7 +1,7 @@
 import { bearingBetween, metresBetween, ORIGIN, type Offset } from '../geometry';
 import { mayBeSameLevel } from '../position/level';
 import type { Walker } from '../position/walker';
-import type { Way } from './way';
+import { isStairs, type Way } from './way';
 
 export type Guidance = {
   distanceM: number;
@@ -36,8 +36,8 @@ export function guide({ walker, way, carLevel, goingStraight }: Situation): Guid
     };
   }
 
-  const { target, isStairs } = aim(walker, way);
-  const atStairs = isStairs && metresBetween(walker, target) <= AT_STAIRS_M;
+  const { target, changesLevel } = aim(walker, way);
+  const atStairs = changesLevel && metresBetween(walker, target) <= AT_STAIRS_M;
   const isShortcut =
     straightM < way.distanceM / 2 && way.distanceM - straightM > SHORTCUT_SAVES_OVER_M;
   return {
@@ -60,15 +60,18 @@ function closenessAt(straightM: number, doubtM: number): Guidance['stage'] {
 }
 
 /** Looks past the scatter of the nearest points, but never through a floor. */
-function aim(walker: Walker, way: Way): { target: Offset; isStairs: boolean } {
+function aim(walker: Walker, way: Way): { target: Offset; changesLevel: boolean } {
+  const joinsOnStairs = isStairs(way.link) && !mayBeSameLevel(way.first.level, walker.level);
+  if (joinsOnStairs) return { target: way.joinAt, changesLevel: true };
+
   let target = way.first;
   let aheadM = metresBetween(way.joinAt, target);
   while (target.next && aheadM < LOOK_AHEAD_M) {
-    const isStairs =
-      target.level === walker.level && !mayBeSameLevel(target.next.level, walker.level);
-    if (isStairs) return { target, isStairs };
+    const leavesLevel =
+      target.level === walker.level && isStairs({ from: target, to: target.next });
+    if (leavesLevel) return { target, changesLevel: true };
     aheadM += metresBetween(target, target.next);
     target = target.next;
   }
-  return { target, isStairs: false };
+  return { target, changesLevel: false };
 }

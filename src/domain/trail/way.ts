@@ -1,5 +1,6 @@
 import { closestOnSegment, metresBetween, type Offset } from '../geometry';
 import { least } from '../numbers';
+import { mayBeSameLevel } from '../position/level';
 
 export type Position = Offset & { level: number | null };
 
@@ -9,8 +10,14 @@ export type Waypoint = Position & { next: Waypoint | null; toCarM: number };
 /** A straight stretch that can be walked in either direction. */
 export type Link = { from: Waypoint; to: Waypoint };
 
-/** The way back from anywhere: on to a link at `joinAt`, then from `first` along each `next`. */
-export type Way = { joinAt: Offset; first: Waypoint; toJoinM: number; distanceM: number };
+/** The way back from anywhere: on to `link` at `joinAt`, then from `first` along each `next`. */
+export type Way = {
+  link: Link;
+  joinAt: Offset;
+  first: Waypoint;
+  toJoinM: number;
+  distanceM: number;
+};
 
 /** Places this close on one level are taken to have nothing between them. */
 export const WITHIN_REACH_M = 10;
@@ -19,11 +26,17 @@ export function toCarThrough(position: Offset, waypoint: Waypoint): number {
   return metresBetween(position, waypoint) + waypoint.toCarM;
 }
 
-export function wayAlong({ from, to }: Link, position: Offset): Way {
+/** A longer link between levels spans a gap, and says nothing of where its stairs are. */
+export function isStairs({ from, to }: Link): boolean {
+  return !mayBeSameLevel(from.level, to.level) && metresBetween(from, to) <= WITHIN_REACH_M;
+}
+
+export function wayAlong(link: Link, position: Offset): Way {
+  const { from, to } = link;
   const joinAt = closestOnSegment(position, from, to);
   const first = toCarThrough(joinAt, from) < toCarThrough(joinAt, to) ? from : to;
   const toJoinM = metresBetween(position, joinAt);
-  return { joinAt, first, toJoinM, distanceM: toJoinM + toCarThrough(joinAt, first) };
+  return { link, joinAt, first, toJoinM, distanceM: toJoinM + toCarThrough(joinAt, first) };
 }
 
 /** Of the links about as near as the nearest, the one with the least left to walk. */

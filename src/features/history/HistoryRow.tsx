@@ -22,6 +22,7 @@ export default function HistoryRow({ spot, todayMs, onDelete }: Props): ReactNod
   const navigation = useNavigation();
   const backgroundColor = usePalette().destructive;
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
   const title = spotTitle(spot, words);
   const summary = t('history.summary', {
     when: format.past(Date.parse(spot.createdAt), todayMs),
@@ -29,7 +30,10 @@ export default function HistoryRow({ spot, todayMs, onDelete }: Props): ReactNod
   });
 
   // The list hands this row on to other spots, which must not inherit an open swipe.
-  useLayoutEffect(() => swipeable.current?.reset(), [spot.id]);
+  useLayoutEffect(() => {
+    swipeable.current?.reset();
+    isSwiped.current = false;
+  }, [spot.id]);
 
   function askToDelete(): void {
     swipeable.current?.close();
@@ -56,12 +60,14 @@ export default function HistoryRow({ spot, todayMs, onDelete }: Props): ReactNod
       ref={swipeable}
       renderRightActions={deleteButton}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       containerStyle={styles.row}
     >
       <Panel>
         <Touchable
           label={`${title}, ${summary}`}
-          onPress={() => navigation.navigate('PastSpot', { spot })}
+          onPress={() => !isSwiped.current && navigation.navigate('PastSpot', { spot })}
           accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}
           onAccessibilityAction={askToDelete}
         >

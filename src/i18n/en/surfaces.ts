@@ -10,7 +10,7 @@ export const surfaces = {
   findMyCar: 'Find my car',
   yourCar: 'Your car',
   bay: 'Bay {{bay}}',
-  away: '{{distance}} away at {{time}}',
+  away: '{{distance}} away on {{time}}',
   until: 'Until {{time}}',
   expired: 'Expired',
   ranOut: 'Ran out at {{time}}',

@@ -35,6 +35,8 @@ export function lookUpStreets(): Attempt {
         await tools.dispatch(
           changeSpot(asked.id, (spot) => (hasMoved(spot) ? spot : { ...spot, ...outcome })),
         );
+        // A lookup that hangs holds up other native calls on Android, so the rest wait for later.
+        if (outcome.street === undefined) return;
       }
     }),
   );

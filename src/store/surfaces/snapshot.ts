@@ -72,9 +72,11 @@ function emptySnapshot({ t }: Wording): Snapshot {
 function sightingOf(
   { awayM, atMs }: LastSeen,
   units: Units,
-  { format }: Wording,
+  { t, format }: Wording,
 ): { distance: string; time: string } {
-  return { distance: format.distance(roundAwayM(awayM, units), units), time: format.clock(atMs) };
+  // With its date, since these words may stay on a widget for days.
+  const time = t('measures.dayAndTime', { day: format.day(atMs, atMs), time: format.clock(atMs) });
+  return { distance: format.distance(roundAwayM(awayM, units), units), time };
 }
 
 function meterOf(timer: MeterTimer, { t, format }: Wording): MeterSnapshot {

@@ -3,7 +3,7 @@ import { liveStatusProps } from '../props';
 import { BARE_SPOT, EXPIRY_MS, METERED, NOW_MS, PARKED, snapshotWith } from './examples';
 
 const COUNTDOWN = countdownTo(EXPIRY_MS);
-const PLACE = ['Harbour Street', 'Level −2 · Bay B14', '240 m away at 14:00'];
+const PLACE = ['Harbour Street', 'Level −2 · Bay B14', '240 m away on 7 Jan, 14:00'];
 
 const EXPIRED = {
   facts: [...PLACE, 'Expired', 'Ran out at 14:30'],

@@ -14,14 +14,19 @@ const seenAt = (awayM: number) => ({ awayM, atMs: NOW_MS });
 
 describe('the spoken answer', () => {
   it.each([
-    ['Your car is on Mill Lane, level −2, 240 m away as of 14:00.', 'Mill Lane', -2, seenAt(240)],
+    [
+      'Your car is on Mill Lane, level −2, 240 m away as of 7 Jan, 14:00.',
+      'Mill Lane',
+      -2,
+      seenAt(240),
+    ],
     ['Your car is on Mill Lane, level 3.', 'Mill Lane', 3, null],
     ['Your car is on Mill Lane, ground level.', 'Mill Lane', 0, null],
-    ['Your car is on Mill Lane, 240 m away as of 14:00.', 'Mill Lane', null, seenAt(240)],
+    ['Your car is on Mill Lane, 240 m away as of 7 Jan, 14:00.', 'Mill Lane', null, seenAt(240)],
     ['Your car is on Mill Lane.', 'Mill Lane', null, null],
-    ['Your car is on level −2, 240 m away as of 14:00.', null, -2, seenAt(240)],
+    ['Your car is on level −2, 240 m away as of 7 Jan, 14:00.', null, -2, seenAt(240)],
     ['Your car is on level −2.', null, -2, null],
-    ['Your car is 240 m away as of 14:00.', null, null, seenAt(240)],
+    ['Your car is 240 m away as of 7 Jan, 14:00.', null, null, seenAt(240)],
     ['Your spot is saved. Open Baycrumb to find your car.', null, null, null],
   ])('can be "%s"', (answer, street, level, lastSeen) => {
     const snapshot = snapshotWith({ spot: { ...BARE_SPOT, street, level }, lastSeen });
@@ -41,10 +46,10 @@ describe('the spoken answer', () => {
 });
 
 it.each([
-  [243, 'm', '240 m away at 14:00'],
-  [0, 'm', '10 m away at 14:00'],
-  [1240, 'm', '1.2 km away at 14:00'],
-  [243, 'ft', '800 ft away at 14:00'],
+  [243, 'm', '240 m away on 7 Jan, 14:00'],
+  [0, 'm', '10 m away on 7 Jan, 14:00'],
+  [1240, 'm', '1.2 km away on 7 Jan, 14:00'],
+  [243, 'ft', '800 ft away on 7 Jan, 14:00'],
 ] as const)('words %d m in %s as "%s"', (awayM, units, away) => {
   expect(snapshotWith({ lastSeen: seenAt(awayM), units }).away).toBe(away);
 });
@@ -104,7 +109,7 @@ it('passes on whatever the driver typed unchanged', () => {
         detail: `Level −2 · Bay ${typed}`,
         brief: typed,
         summary: `Bay ${typed} · Level −2 · ${typed}`,
-        answer: `Your car is on ${typed}, level −2, 240 m away as of 14:00.`,
+        answer: `Your car is on ${typed}, level −2, 240 m away as of 7 Jan, 14:00.`,
         note: typed,
       });
     }),
