@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './preview.css';
 import { registerRootComponent } from 'expo';
 import { Player } from './panel/Player';
 import Workbench from './panel/Workbench';
@@ -8,8 +9,7 @@ import { createPhone } from './standIns/phone';
 import { createViews } from './standIns/views';
 
 const phone = createPhone(createDevDatabaseFile(), Date.now());
-const views = createViews(phone.photos);
-const player = new Player(new Stage(phone, { hasScreens: true }));
+const player = new Player(new Stage(phone, { hasScreens: true }), createViews(phone.photos));
 void player.run();
 
-registerRootComponent(() => <Workbench player={player} views={views} />);
+registerRootComponent(() => <Workbench player={player} />);

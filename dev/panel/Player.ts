@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@/domain/time';
+import type { Views } from '@/services/Views';
 import { Driver } from '../scenarios/Driver';
 import type { ScenarioEvent } from '../scenarios/format';
 import type { Stage } from '../scenarios/Stage';
@@ -9,14 +10,16 @@ const FRAME_MS = 50;
 export class Player {
   readonly driver = new Driver();
   readonly stage: Stage;
+  views: Views;
   /** How much faster than life the driver moves. */
   speed = 10;
   private queue: ScenarioEvent[] = [];
   private playedS = 0;
   private busyUntilS = 0;
 
-  constructor(stage: Stage) {
+  constructor(stage: Stage, views: Views) {
     this.stage = stage;
+    this.views = views;
     this.driver.scatterM = 1;
   }
 

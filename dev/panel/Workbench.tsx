@@ -1,11 +1,10 @@
 import App from '@/App';
-import type { Views } from '@/services/Views';
 import { memo, useEffect, useReducer, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Panel from './Panel';
 import type { Player } from './Player';
 
-type Props = { player: Player; views: Views };
+type Props = { player: Player };
 
 const PHONE = { width: 390, height: 844 };
 const PANEL_WIDTH = 360;
@@ -14,7 +13,7 @@ const REDRAW_EVERY_MS = 200;
 const StillApp = memo(App);
 
 /** The app beside the panel. On a narrow screen the panel hides behind a tab. */
-export default function Workbench({ player, views }: Props): ReactNode {
+export default function Workbench({ player }: Props): ReactNode {
   const isWide = useWindowDimensions().width >= PHONE.width + PANEL_WIDTH;
   const [isOpen, setIsOpen] = useState(false);
   const { launches, phone, runtime } = player.stage;
@@ -29,7 +28,7 @@ export default function Workbench({ player, views }: Props): ReactNode {
   return (
     <View style={styles.bench}>
       <View testID="app" style={[styles.fill, isWide && styles.phone]}>
-        <StillApp key={launches} runtime={runtime} views={views} />
+        <StillApp key={launches} runtime={runtime} views={player.views} />
         {!phone.foreground.value && (
           <View style={[StyleSheet.absoluteFill, styles.away]}>
             <Text style={styles.label}>In the background</Text>

@@ -1,10 +1,12 @@
 import type { LocationAccess } from '@/domain/access';
 import { MINUTE_MS } from '@/domain/time';
+import type { Sql } from '@/services/database/sql';
 import { readAllAccess } from '@/store/device/access';
 import { addSampleHistory } from '../sampleHistory';
 import { EAST, NORTH, SOUTH } from '../scenarios/Driver';
 import * as journeys from '../scenarios/journeys';
 import type { StandInPermission } from '../standIns/permission';
+import StreetMap from '../standIns/StreetMap';
 import type { Player } from './Player';
 
 export type Control = { label: string; isOn?: boolean; press(): void };
@@ -54,7 +56,8 @@ function scenarios(player: Player): ControlGroup {
   return {
     title: 'Scenarios',
     controls: [
-      { label: 'Street, with a gap', press: () => player.direct(journeys.parkOnTheStreet) },
+      { label: 'Street, with a gap', press: () => player.direct(journeys.walkOffWithAGap) },
+      { label: 'Round the block', press: () => player.direct(journeys.walkRoundTheBlock) },
       { label: 'Drive down, walk out', press: () => player.direct(journeys.driveDownAndWalkOut) },
       {
         label: 'Opened on level −3',
@@ -79,7 +82,8 @@ function time(player: Player): ControlGroup {
   return { title: 'Clock', controls: [...jumps, ...speeds] };
 }
 
-function phoneState({ driver, stage }: Player): ControlGroup {
+function phoneState(player: Player): ControlGroup {
+  const { driver, stage, views } = player;
   const { phone } = stage;
   const { foreground, online, sensors } = phone;
 
@@ -92,8 +96,8 @@ function phoneState({ driver, stage }: Player): ControlGroup {
     },
   }));
 
-  async function addHistory(): Promise<void> {
-    await stage.runtime.toolkit.database.inTurn((sql) => addSampleHistory(sql, phone, 40));
+  async function changeDatabase(change: (sql: Sql) => Promise<void>): Promise<void> {
+    await stage.runtime.toolkit.database.inTurn(change);
     stage.relaunch();
   }
 
@@ -112,8 +116,20 @@ function phoneState({ driver, stage }: Player): ControlGroup {
       },
       { label: 'No network', isOn: !online.value, press: () => online.set(!online.value) },
       ...missingSensors,
+      {
+        label: 'Street map',
+        isOn: views.StreetMap !== null,
+        press: () => (player.views = { ...views, StreetMap: views.StreetMap ? null : StreetMap }),
+      },
       { label: 'Relaunch', press: () => stage.relaunch() },
-      { label: 'Add sample history', press: () => void addHistory() },
+      {
+        label: 'Database from a newer app',
+        press: () => void changeDatabase((sql) => sql.execAsync('PRAGMA user_version = 99')),
+      },
+      {
+        label: 'Add sample history',
+        press: () => void changeDatabase((sql) => addSampleHistory(sql, phone, 40)),
+      },
       ...['baycrumb://save', 'baycrumb://find'].map((url) => ({
         label: url,
         press: () => phone.openLink(url),

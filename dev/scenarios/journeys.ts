@@ -2,10 +2,17 @@ import { EAST, NORTH, SOUTH, WEST, type Driver } from './Driver';
 
 const TWO_HOURS_S = 2 * 3600;
 
-export function parkOnTheStreet(driver: Driver): Driver {
-  driver.getsSignal().stands(4).does({ type: 'save' }).stands(6);
-  driver.walks(SOUTH, 40).walks(EAST, 120).walks(NORTH, 45).walks(EAST, 30);
+function parkOnTheStreet(driver: Driver): Driver {
+  return driver.getsSignal().stands(4).does({ type: 'save' }).stands(6);
+}
+
+export function walkOffWithAGap(driver: Driver): Driver {
+  parkOnTheStreet(driver).walks(SOUTH, 40).walks(EAST, 120).walks(NORTH, 45).walks(EAST, 30);
   return driver.does({ type: 'background' }).walks(70, 70).does({ type: 'foreground' }).stands(3);
+}
+
+export function walkRoundTheBlock(driver: Driver): Driver {
+  return parkOnTheStreet(driver).walks(NORTH, 60).walks(WEST, 36).walks(SOUTH, 60);
 }
 
 /** The bay is 80 m east of the ramp. */
@@ -36,5 +43,5 @@ export function openUndergroundAndWalkOut(driver: Driver): Driver {
 export function shopForTwoHours(driver: Driver): Driver {
   parkTwoLevelsDown(driver);
   driver.walks(NORTH, 30).takesLift(2).walks(WEST, 24).stands(3);
-  return driver.putsPhoneAway(TWO_HOURS_S).stands(3);
+  return driver.putsPhoneAway(TWO_HOURS_S).stands(6);
 }

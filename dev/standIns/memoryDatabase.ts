@@ -4,7 +4,7 @@ import initSqlJs, { type BindParams, type Database } from 'sql.js';
 
 export type MemoryDatabase = DatabaseFile & {
   sql: Sql;
-  /** The database file. Reading it closes the connection, so a transaction under way is lost. */
+  /** The database file, as it would lie on disk. */
   bytes(): Uint8Array;
 };
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { baySign } from './baySign';
 import type { StandInPhotos } from './photos';
 
-/** There is no stand-in street map, so the app draws its grid, as on Android without a key. */
+/** With no street map the app draws its grid, as on Android without a key. */
 export function createViews(photos: StandInPhotos): Views {
   function Viewfinder({ torch, onReady }: ViewfinderProps): ReactNode {
     const uri = baySign('B14', torch);

@@ -23,10 +23,12 @@ export class Tour {
   }
 
   async swipeLeft(label: RegExp): Promise<void> {
+    await this.labelled(label).scrollIntoViewIfNeeded();
     const { x, y, width } = (await this.labelled(label).boundingBox())!;
     await this.page.mouse.move(x + width - 10, y + 20);
     await this.page.mouse.down();
     await this.page.mouse.move(x + width - 150, y + 20, { steps: 10 });
+    await this.page.waitForTimeout(ANIMATIONS_END_MS);
     await this.page.mouse.up();
   }
 
@@ -40,7 +42,8 @@ export class Tour {
 
   /** Waits for some text that proves the state, and scrolls it into the picture. */
   async picture(name: string, proof: string | RegExp): Promise<void> {
-    await this.page.getByText(proof).filter({ visible: true }).first().scrollIntoViewIfNeeded();
+    const text = this.page.getByText(proof).filter({ visible: true }).first();
+    await text.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     await this.page.waitForTimeout(ANIMATIONS_END_MS);
     const number = String(++this.pictures).padStart(2, '0');
     await this.page.screenshot({

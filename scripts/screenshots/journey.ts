@@ -18,7 +18,7 @@ async function onboard(tour: Tour): Promise<void> {
   await tour.picture('park-location-denied', 'Location is not allowed');
   await tour.panel('Location: granted');
   await tour.panel('Phone: Add sample history');
-  await tour.picture('park-ready', 'Ground');
+  await tour.picture('park-ready', /^Ground$/);
 }
 
 async function parkWithDetails(tour: Tour): Promise<void> {
@@ -52,7 +52,11 @@ async function windMeter(tour: Tour): Promise<void> {
   await tour.type('Hours', '1');
   await tour.type('Minutes', '30');
   await tour.picture('meter', 'Runs out at');
+  await tour.panel('Exact alarms: blocked');
   await tour.press('Start');
+  await tour.picture('exact-alarms-question', 'Get reminders on time?');
+  await tour.press('Allow in settings');
+  await tour.panel('Exact alarms: granted');
   await tour.panel('Driver: Walk away');
   await tour.panel('Phone: In background');
   await tour.panel('Driver: Walk away');
@@ -82,11 +86,19 @@ async function walkBack(tour: Tour): Promise<void> {
   await tour.press('End parking');
   await tour.picture('end-question', 'End parking?');
   await tour.press('Yes, end parking');
+  await tour.panel('Scenarios: Round the block');
+  await tour.press('Find my car');
+  await tour.picture('find-shortcut', 'Take the shortcut');
+  await tour.press('Back');
 }
 
 async function goUnderground(tour: Tour): Promise<void> {
   await tour.panel('Scenarios: Drive down, walk out');
   await tour.picture('park-underground', 'Estimated position');
+  await tour.panel('Phone: Street map');
+  await tour.press('Show plain grid');
+  await tour.picture('map-switch', 'Recording your walk');
+  await tour.panel('Phone: Street map');
   await tour.press('Find my car');
   await tour.picture('find-levels', '2 levels down');
   await tour.press('Back');
@@ -144,6 +156,8 @@ async function openSettings(tour: Tour): Promise<void> {
   await tour.picture('settings-privacy', 'Delete all data');
   await tour.press('What stays on this phone');
   await tour.picture('privacy', 'Spots, walks, notes and photos');
+  await tour.panel('Phone: Database from a newer app');
+  await tour.picture('newer-database', 'could not be opened');
 }
 
 export const JOURNEY = [

@@ -2,16 +2,14 @@ import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWording } from '@/hooks/useWording';
 import { seekAccess } from '@/store/device/access';
-import { selectCanCountSteps } from '@/store/tracking/selectors';
+import { selectIsPaused } from '@/store/tracking/selectors';
 import Banner from './ui/Banner';
 
 /** Says why the walker cannot be followed without satellites. */
 export default function PausedBanner(): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
-  const isPaused = useAppSelector(
-    (state) => state.tracking.signal !== 'good' && !selectCanCountSteps(state),
-  );
+  const isPaused = useAppSelector(selectIsPaused);
   const hasSensors = useAppSelector(
     ({ device: { hardware } }) => hardware.pedometer && hardware.compass,
   );

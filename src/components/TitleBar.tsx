@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.md,
+    paddingBottom: SPACE.xs,
   },
   withExit: { paddingLeft: SPACE.xs, paddingTop: SPACE.xs },
   words: { flex: 1 },

@@ -11,6 +11,7 @@ import MeterActions from '@/features/meter/MeterActions';
 import { lengthEntry } from '@/features/meter/meterEntry';
 import TimeInputs from '@/features/meter/TimeInputs';
 import { useMeterPlan } from '@/features/meter/useMeterPlan';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import { useWording, type Words } from '@/hooks/useWording';
 
 type Props = { spot: Spot };
@@ -18,6 +19,7 @@ type Props = { spot: Spot };
 export default function MeterScreen({ spot }: Props): ReactNode {
   const words = useWording();
   const { t, format } = words;
+  const isTyping = useIsKeyboardOpen();
   const planning = useMeterPlan(spot.id);
   const { current, plan, nowMs } = planning;
   const setLength = (minutes: number): void => planning.setEntry(lengthEntry(minutes));
@@ -38,12 +40,15 @@ export default function MeterScreen({ spot }: Props): ReactNode {
         </>
       }
     >
-      <Dial
-        minutes={amountMin}
-        headline={plan ? amount : t('meter.noLength')}
-        caption={time ? t('meter.runsOutAt', { time }) : ''}
-        onTurn={setLength}
-      />
+      {/* The dial makes way for the keyboard, so the box being typed in stays in view. */}
+      {!isTyping && (
+        <Dial
+          minutes={amountMin}
+          headline={plan ? amount : t('meter.noLength')}
+          caption={time ? t('meter.runsOutAt', { time }) : ''}
+          onTurn={setLength}
+        />
+      )}
       <Chips
         label={t('meter.presets')}
         choices={PRESETS_MIN.map((value) => ({ value, text: format.duration(value) }))}

@@ -15,6 +15,8 @@ type Props = { sketch: Stroke[]; walker: Offset | null };
 type Size = { width: number; height: number };
 
 const MARGIN = MARKER_SIZE + SPACE.lg;
+/** Kept clear on the right, for the scale and the switch to the street map. */
+const GUTTER = 56;
 const WIDEST_SQUARE = 72;
 
 /** The trail on squared paper, north up. It needs no network and no coordinates. */
@@ -25,10 +27,11 @@ export default function Grid({ sketch, walker }: Props): ReactNode {
 
   const frame = frameAround(sketch, walker);
   const pointsPerM = Math.min(
-    Math.max(MARGIN, size.width - MARGIN) / frame.widthM,
+    Math.max(MARGIN, size.width - GUTTER - MARGIN) / frame.widthM,
     Math.max(MARGIN, size.height - MARGIN) / frame.heightM,
   );
-  const x = ({ eastM }: Offset): number => size.width / 2 + (eastM - frame.eastM) * pointsPerM;
+  const x = ({ eastM }: Offset): number =>
+    (size.width - GUTTER) / 2 + (eastM - frame.eastM) * pointsPerM;
   const y = ({ northM }: Offset): number => size.height / 2 - (northM - frame.northM) * pointsPerM;
   const centredOn = (offset: Offset): ViewStyle => ({
     position: 'absolute',

@@ -4,7 +4,7 @@ import type { Place } from '../place';
 export type Fix = Place & { atMs: number; accuracyM: number; speedMps: number | null };
 
 const GOOD_ACCURACY_M = 30;
-const FRESH_FOR_MS = 5000;
+export const FRESH_FOR_MS = 5000;
 
 export function isPlausible({ lat, lon, accuracyM }: Fix): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && accuracyM > 0 && accuracyM < Infinity;

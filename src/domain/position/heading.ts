@@ -35,9 +35,17 @@ const BARE_COMPASS_MEMORY_S = 0.3;
 const LONGEST_SILENCE_S = 1;
 const RIGHT_EDGE: Vector = [1, 0, 0];
 
+/** No sensor reads beyond these, and a reading of all zeros means that it has not started. */
+const SENSOR_RANGE = { accel: 320, gyro: 70, mag: 10_000 };
+/** A field stronger than the Earth's comes from a magnet, such as a car's phone mount. */
+const MAGNET = { fromMicroTesla: 100, weight: 0.1 };
+
 export function isReadable({ accel, gyro, mag }: Motion): boolean {
-  const finite = [...accel, ...(gyro ?? []), ...mag].every(Number.isFinite);
-  return finite && vec3.length(accel) > 0 && vec3.length(mag) > 0;
+  const isInRange =
+    vec3.length(accel) <= SENSOR_RANGE.accel &&
+    vec3.length(gyro ?? [0, 0, 0]) <= SENSOR_RANGE.gyro &&
+    vec3.length(mag) <= SENSOR_RANGE.mag;
+  return isInRange && vec3.length(accel) > 0 && vec3.length(mag) > 0;
 }
 
 export function followMotion(compass: Compass | null, motion: Motion, atMs: number): Compass {
@@ -58,7 +66,7 @@ export function followMotion(compass: Compass | null, motion: Motion, atMs: numb
 
   const turnedDeg = compass.turnedDeg - toDegrees(vec3.dot(motion.gyro, up)) * elapsedS;
   const reading = toRadians(needle.headingDeg - turnedDeg);
-  const arrow = vec2.scale([0, 0], [Math.sin(reading), Math.cos(reading)], needle.strength);
+  const arrow = vec2.scale([0, 0], [Math.sin(reading), Math.cos(reading)], needle.weight);
   const northSum = vec2.scaleAndAdd(
     [0, 0],
     arrow,
@@ -84,14 +92,15 @@ function followGravity(gravity: vec3, { accel, gyro }: Motion, elapsedS: number)
 }
 
 /** "Ahead" is level and square to the right edge, which holds from lying flat to upright. */
-function readNeedle(mag: Vector, up: vec3): { headingDeg: number; strength: number } {
+function readNeedle(mag: Vector, up: vec3): { headingDeg: number; weight: number } {
   const ahead = vec3.cross([0, 0, 0], up, RIGHT_EDGE);
   const left = vec3.cross([0, 0, 0], up, ahead);
   const fieldLeft = vec3.dot(mag, left);
   const fieldAhead = vec3.dot(mag, ahead);
+  const isMagnet = vec3.length(mag) > MAGNET.fromMicroTesla;
   return {
     headingDeg: toDegrees(Math.atan2(fieldLeft, fieldAhead)),
-    strength: Math.hypot(fieldLeft, fieldAhead),
+    weight: isMagnet ? MAGNET.weight : Math.hypot(fieldLeft, fieldAhead),
   };
 }
 

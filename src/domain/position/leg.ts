@@ -31,8 +31,10 @@ export function startLeg(from: Offset, startedAtMs: number): Leg {
   return { startedAtMs, settled: from, loose: [], lengthM: 0, unwatchedMs: 0 };
 }
 
-function walk(from: Offset, steps: Step[], northDeg: number): Offset {
-  return steps.reduce((at, step) => advance(at, step.turnedDeg + northDeg, step.lengthM), from);
+/** Where some loose steps lead, by the north that the latest of them came with. */
+function walk({ settled, loose }: Leg, steps: Step[]): Offset {
+  const northDeg = loose.at(-1)?.northDeg ?? 0;
+  return steps.reduce((at, step) => advance(at, step.turnedDeg + northDeg, step.lengthM), settled);
 }
 
 export function withStep(leg: Leg, step: Step): Leg {
@@ -41,7 +43,7 @@ export function withStep(leg: Leg, step: Step): Leg {
   const settling = leg.loose.filter(({ atMs }) => step.atMs - atMs > LOOSE_FOR_MS);
   return {
     ...leg,
-    settled: walk(leg.settled, settling, step.northDeg),
+    settled: walk(leg, settling),
     loose: [...leg.loose.slice(settling.length), step],
     lengthM: leg.lengthM + step.lengthM,
   };
@@ -52,7 +54,7 @@ export function withUnwatchedTime(leg: Leg, elapsedMs: number): Leg {
 }
 
 export function legEnd(leg: Leg): Offset {
-  return walk(leg.settled, leg.loose, leg.loose.at(-1)?.northDeg ?? 0);
+  return walk(leg, leg.loose);
 }
 
 export function legErrorM(leg: Leg): number {

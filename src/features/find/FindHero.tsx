@@ -15,6 +15,7 @@ export default function FindHero({ spot }: Props): ReactNode {
   const { t } = useWording();
   const guidance = useAppSelector((state) => state.tracking.guidance);
   const direction = useAppSelector((state) => state.tracking.direction);
+  const isSearching = useAppSelector((state) => state.tracking.signal === 'searching');
   const isOnTheWay = guidance?.stage === 'walking' || guidance?.stage === 'atStairs';
   return (
     <>
@@ -24,7 +25,7 @@ export default function FindHero({ spot }: Props): ReactNode {
         ) : (
           <>
             <Text variant="title" color="heroText" role="heading">
-              {t('find.lost')}
+              {t(isSearching ? 'spot.seeking' : 'find.lost')}
             </Text>
             <Text variant="small" color="heroSecondaryText">
               {t('find.lostDetail')}

@@ -10,6 +10,8 @@ import { RADIUS, SPACE, usePalette } from '@/theme';
 
 type Props = { spot: Spot };
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** "Parked 42 min ago · 240 m away". */
 export default function ParkedSince({ spot }: Props): ReactNode {
   const { t, format, units } = useWording();
@@ -29,7 +31,9 @@ export default function ParkedSince({ spot }: Props): ReactNode {
     <View style={styles.line}>
       <View style={[styles.dot, { backgroundColor }]} />
       <Text variant="small" color="heroSecondaryText" style={styles.words}>
-        {away ? t('spot.sinceAndAway', { since, away }) : since}
+        {away
+          ? t('spot.sinceAndAway', { since, away: away.replaceAll(' ', NO_BREAK_SPACE) })
+          : since}
       </Text>
     </View>
   );

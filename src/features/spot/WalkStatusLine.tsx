@@ -7,6 +7,7 @@ import { useWording } from '@/hooks/useWording';
 import { SPACE } from '@/theme';
 
 const LOOKS = {
+  searching: { icon: 'locate-outline', color: 'secondaryText' },
   satellites: { icon: 'radio-button-on', color: 'secondaryText' },
   steps: { icon: 'footsteps-outline', color: 'secondaryText' },
   paused: { icon: 'pause-circle-outline', color: 'cautionText' },
@@ -17,7 +18,9 @@ const LOOKS = {
 
 export default function WalkStatusLine(): ReactNode {
   const { t } = useWording();
-  const status = useAppSelector((state) => state.tracking.status);
+  const status = useAppSelector(({ tracking }) =>
+    tracking.signal === 'searching' ? tracking.signal : tracking.status,
+  );
   const { icon, color } = LOOKS[status];
   return (
     <View style={styles.line}>

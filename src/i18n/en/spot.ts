@@ -5,7 +5,7 @@ export const spot = {
   accuracy: 'Accuracy',
   plusMinus: '±{{distance}}',
   signal: 'Signal',
-  signalIs: { good: 'Good', weak: 'Weak', none: 'None' },
+  signalIs: { good: 'Good', weak: 'Weak', searching: 'Looking', none: 'None' },
   level: 'Level',
   unknown: 'Unknown',
   lastParked: 'Last parked {{day}} · {{duration}}',
@@ -85,6 +85,7 @@ export const location = {
 
 export const walk = {
   status: {
+    searching: 'Finding your position',
     satellites: 'Recording your walk while the app is open',
     steps: 'Estimating your walk from your steps',
     paused: 'Recording is paused until the signal returns',

@@ -23,7 +23,7 @@ export const deviceRoutines: Routine[] = [
   },
   {
     // Android's Quick Settings switches location off and on without a word to the app.
-    when: (state) => selectIsInUse(state) && state.tracking.signal === 'none',
+    when: (state) => selectIsInUse(state) && state.tracking.signal !== 'good',
     run: ({ dispatch, clock }) =>
       clock.every(CHECK_LOCATION_EVERY_MS, () => void dispatch(readAccess('location'))),
   },

@@ -1,6 +1,6 @@
 import { ORIGIN } from '@/domain/geometry';
 import { NOWHERE, placeAt, type MaybePlace } from '@/domain/place';
-import { isFresh, isGood, isPlausible, type Fix } from '@/domain/position/fix';
+import { FRESH_FOR_MS, isFresh, isGood, isPlausible, type Fix } from '@/domain/position/fix';
 import { legEnd, LONGEST_UNWATCHED_MS, startLeg, withStep, type Step } from '@/domain/position/leg';
 import { pinAtSave, type Track } from '@/domain/position/pin';
 import type { Pin } from '@/domain/spot';
@@ -11,6 +11,7 @@ export class Locator {
   private latestFix: Fix | null = null;
   private track: Track | null = null;
   private awaySinceGoodFixMs = 0;
+  private resumedAtMs = -Infinity;
 
   get lastGoodFixAtMs(): number {
     return this.track?.fix.atMs ?? -Infinity;
@@ -30,8 +31,9 @@ export class Locator {
 
   signal(nowMs: number): Signal {
     const fix = this.freshFix(nowMs);
-    if (!fix) return 'none';
-    return isGood(fix, nowMs) ? 'good' : 'weak';
+    if (fix && isGood(fix, nowMs)) return 'good';
+    if (Math.abs(nowMs - this.resumedAtMs) < FRESH_FOR_MS) return 'searching';
+    return fix ? 'weak' : 'none';
   }
 
   /** True through a poor fix or two, for as long as the last good one is fresh. */
@@ -57,7 +59,8 @@ export class Locator {
   }
 
   /** A car covers a kilometre in a minute, so an older position says nothing about this one. */
-  resume(awayMs: number): void {
+  resume(awayMs: number, nowMs: number): void {
+    this.resumedAtMs = nowMs;
     this.awaySinceGoodFixMs += awayMs;
     if (this.awaySinceGoodFixMs > LONGEST_UNWATCHED_MS) this.track = null;
   }

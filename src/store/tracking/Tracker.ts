@@ -117,7 +117,7 @@ export class Tracker {
 
   resume(): void {
     const awayMs = this.takeElapsedMs();
-    this.locator.resume(awayMs);
+    this.locator.resume(awayMs, this.clock.now());
     this.altimeter.resume(awayMs);
     this.walk?.missTime(awayMs);
     this.publish();

@@ -17,3 +17,9 @@ export function selectMayUseMotion(state: State): boolean {
 export function selectCanCountSteps({ device: { access, hardware } }: State): boolean {
   return access.motion === 'granted' && hardware.pedometer && hardware.compass;
 }
+
+/** There are no satellites, and steps cannot take over. */
+export function selectIsPaused(state: State): boolean {
+  const hasLostSignal = state.tracking.signal === 'weak' || state.tracking.signal === 'none';
+  return selectMayUseLocation(state) && hasLostSignal && !selectCanCountSteps(state);
+}

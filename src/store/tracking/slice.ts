@@ -10,7 +10,8 @@ import { dataLoaded } from '../dataLoaded';
 import { foregroundChanged } from '../device/slice';
 import { parkingEnded, saveUndone, spotSaved } from '../parking/slice';
 
-export type Signal = 'good' | 'weak' | 'none';
+/** `searching` is the first few seconds after opening, when no fix is no news yet. */
+export type Signal = 'good' | 'weak' | 'searching' | 'none';
 
 export type WalkStatus = 'satellites' | 'steps' | 'paused' | 'tooFast' | 'notStoring' | 'lost';
 
