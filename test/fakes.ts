@@ -27,7 +27,7 @@ function createCapturingSink() {
   };
 }
 
-export const START = '2027-01-07T14:00:00Z';
+const START = '2027-01-07T14:00:00Z';
 
 /** The dev entry's stand-in phone, on real SQLite and with the two fakes that only tests need. */
 export async function createTestPhone(startAt = START) {

@@ -24,7 +24,9 @@ export function turnDeg(fromDeg: number, toDeg: number): number {
 }
 
 export function metresBetween(from: Offset, to: Offset): number {
-  return Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
+  const eastM = to.eastM - from.eastM;
+  const northM = to.northM - from.northM;
+  return Math.sqrt(eastM * eastM + northM * northM);
 }
 
 /** Clockwise from north. */

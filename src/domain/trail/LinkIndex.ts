@@ -45,11 +45,15 @@ export class LinkIndex {
       minY: northM - radiusM,
       maxY: northM + radiusM,
     };
-    return this.treesOn(level).flatMap((tree) =>
-      radiusM <= SQUARE_SEARCH_UP_TO_M
-        ? tree.search(square)
-        : knn(tree, eastM, northM, Infinity, undefined, radiusM),
-    );
+    let found: Link[] = [];
+    for (const tree of this.treesOn(level)) {
+      found = found.concat(
+        radiusM <= SQUARE_SEARCH_UP_TO_M
+          ? tree.search(square)
+          : knn(tree, eastM, northM, Infinity, undefined, radiusM),
+      );
+    }
+    return found;
   }
 
   private treeFor(level: number | null): Tree {

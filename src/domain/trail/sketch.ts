@@ -10,7 +10,7 @@ export type StrokeKind = 'recorded' | 'estimated' | 'gap';
 /** A run of the trail that is drawn one way. It starts where the stroke before it ends. */
 export type Stroke = { kind: StrokeKind; vertices: Vertex[] };
 
-export const MOST_VERTICES = 500;
+const MOST_VERTICES = 500;
 /** Thinning leaves room, so that it is not needed again for a while. */
 const THINNED_VERTICES = 350;
 const FINEST_TOLERANCE_M = 0.5;
