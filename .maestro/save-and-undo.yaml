@@ -5,5 +5,5 @@ appId: com.baycrumb.app
 - tapOn: Save spot
 - tapOn: Undo
 - assertVisible: Save spot
-- tapOn: History
+- tapOn: History.*
 - assertVisible: No past parking yet

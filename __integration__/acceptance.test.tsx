@@ -1,7 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { EAST, NORTH, WEST } from '../dev/scenarios/Driver';
-import { after, control, justParked, parked } from '../test/app';
-import { addDetails, endParking, minutesToReminders, pressAll, takePhoto } from '../test/steps';
+import { control, justParked, parked } from '../test/app';
+import {
+  addDetails,
+  endParking,
+  minutesToReminders,
+  pressAll,
+  swipeLeft,
+  takePhoto,
+} from '../test/steps';
 import { widgetTexts } from '../test/widgetRuntime';
 
 it('1. Undo a save', async () => {
@@ -116,9 +123,8 @@ it('11. Delete from History', async () => {
   await app.press('History');
   expect(app.phone.photos.files.size).toBe(1);
 
-  const behindTheRow = screen.getByLabelText('Delete', { includeHiddenElements: true });
-  await after(() => fireEvent.press(behindTheRow));
-  await app.press('Delete spot');
+  await swipeLeft((await app.rows('spots'))[0]);
+  await pressAll(app, 'Delete', 'Delete spot');
 
   expect(screen.getByText('No past parking yet')).toBeVisible();
   expect(app.phone.photos.files.size).toBe(0);

@@ -3,7 +3,7 @@ import { migrate } from '@/services/database/migrations';
 import { addSampleHistory } from '../dev/sampleHistory';
 import { after, control, openApp } from '../test/app';
 import { breakSql } from '../test/fakes';
-import { pressAll } from '../test/steps';
+import { pressAll, swipeLeft } from '../test/steps';
 
 async function onHistoryOf(count) {
   const queries = [];
@@ -57,6 +57,20 @@ it('offers to try again when older spots cannot be read', async () => {
   await scrollToEnd();
 
   expect(screen.getByText('Older spots could not be loaded')).toBeVisible();
+});
+
+it('leaves no row open that is handed on to another spot', async () => {
+  const app = await onHistoryOf(30);
+  await swipeLeft((await app.rows('spots'))[0]);
+  const scrolled = {
+    contentOffset: { x: 0, y: 1700 },
+    contentSize: { height: 2400 },
+    layoutMeasurement: { height: 700 },
+  };
+
+  await after(() => fireEvent.scroll(screen.getByTestId('history'), { nativeEvent: scrolled }));
+
+  expect(screen.queryByLabelText('Delete')).toBeNull();
 });
 
 describe('the detail', () => {

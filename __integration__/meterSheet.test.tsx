@@ -137,6 +137,14 @@ describe('Ends at', () => {
     expect(screen.getByText('That time has just passed.')).toBeVisible();
   });
 
+  it('is filled in a form that it can read back, in any language', async () => {
+    await onTheSheet({
+      prepare: (phone) => (phone.locale = { tag: 'ja-JP', uses24HourClock: false, units: 'm' }),
+    });
+
+    expect(screen.getByLabelText('Ends at')).toHaveDisplayValue(/^3:00\sPM$/);
+  });
+
   it('will not extend to before the current expiry', async () => {
     const app = await parked();
     await startMeter(app, 60);
@@ -172,10 +180,17 @@ describe('Extend', () => {
   it('says when it is capped at 24 hours', async () => {
     const app = await parked();
     await startMeter(app, 23 * 60);
-    await pressAll(app, 'Wind meter', '4 h');
-    expect(screen.getByText('Capped at 24 h from now.')).toBeVisible();
 
-    await app.press('Extend');
+    await pressAll(app, 'Wind meter', '4 h');
+
+    expect(screen.getByText('Capped at 24 h from now.')).toBeVisible();
+  });
+
+  it('leaves at most 24 hours', async () => {
+    const app = await parked();
+    await startMeter(app, 23 * 60);
+
+    await pressAll(app, 'Wind meter', '4 h', 'Extend');
 
     expect(screen.getByText('24:00:00')).toBeVisible();
   });

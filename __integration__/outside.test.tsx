@@ -78,6 +78,7 @@ describe(FIND, () => {
 
   it('names the street, as the spoken answer would', async () => {
     const app = await parked();
+    await app.press('Settings');
 
     await app.openLink(FIND);
 
@@ -92,6 +93,27 @@ describe(FIND, () => {
     await app.press('Back');
 
     expect(screen.getByText('Save new spot')).toBeVisible();
+  });
+
+  it('closes a question that was left open', async () => {
+    const app = await parked();
+    await app.press('End parking');
+
+    await app.openLink(FIND);
+    await app.press('Back');
+
+    expect(screen.queryByText('End parking?')).toBeNull();
+  });
+
+  it('goes on to Find my car once unsaved text is discarded', async () => {
+    const app = await parked();
+    await app.press('Note');
+    await app.type('Note', 'Near lifts');
+    await app.openLink(FIND);
+
+    await app.press('Discard');
+
+    expect(screen.getByRole('heading', { name: 'Find my car' })).toBeVisible();
   });
 
   it('explains when there is no spot', async () => {

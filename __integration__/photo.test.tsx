@@ -34,10 +34,10 @@ it('says so when the camera does not start', async () => {
   expect(screen.getByText('The camera did not start')).toBeVisible();
 });
 
-it('lights the shot with the torch', async () => {
+it('keeps the torch on for a retake', async () => {
   const app = await parked();
 
-  await pressAll(app, 'Photo', 'Torch on', 'Take photo', 'Use photo');
+  await pressAll(app, 'Photo', 'Torch on', 'Take photo', 'Retake', 'Take photo', 'Use photo');
 
   expect([...app.phone.photos.files.values()]).toEqual([baySign('B14', true)]);
 });

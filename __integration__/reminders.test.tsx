@@ -169,9 +169,14 @@ describe('when one reminder fails', () => {
     expect(minutesToReminders(app)).toEqual([55, 60]);
   });
 
-  it('tells the driver, who can try again', async () => {
-    const app = await withAnHour(failingFirst);
+  it('tells the driver', async () => {
+    await withAnHour(failingFirst);
+
     expect(screen.getByText('A reminder could not be set')).toBeVisible();
+  });
+
+  it('can be tried again', async () => {
+    const app = await withAnHour(failingFirst);
 
     await app.press('Try again');
 
@@ -199,7 +204,7 @@ describe('without exact alarms', () => {
     expect(screen.getByText('Reminders may be late')).toBeVisible();
   });
 
-  it('schedules every reminder again after the grant', async () => {
+  it('schedules every reminder again on returning from the grant', async () => {
     const app = await withAnHour(inexact);
     await after(() => app.phone.foreground.set(false));
     app.phone.exactAlarms.permission.status = 'granted';

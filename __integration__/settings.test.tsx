@@ -53,10 +53,17 @@ describe('onboarding', () => {
 });
 
 describe('permissions', () => {
-  it('refresh on return from the system settings', async () => {
+  it('link to the system settings', async () => {
     const app = await openApp();
+
     await pressAll(app, 'Settings', 'Camera, Allowed');
+
     expect(app.phone.camera.permission.settingsVisits).toBe(1);
+  });
+
+  it('refresh on return from there', async () => {
+    const app = await openApp();
+    await app.press('Settings');
 
     await app.leaveAndReturn(() => (app.phone.camera.permission.status = 'blocked'));
 
@@ -83,13 +90,20 @@ describe('units', () => {
     expect(screen.getByText('±16 ft')).toBeVisible();
   });
 
-  it('apply outside the app as well as in it', async () => {
+  it('apply to guidance', async () => {
     const app = await parked();
     await app.play((driver) => driver.walks(EAST, 60).stands(1));
 
     await pressAll(app, 'Settings', 'Units, Metres', 'Feet', 'Park', 'Find my car');
 
     expect(screen.getByText('197 ft')).toBeVisible();
+  });
+
+  it('apply outside the app', async () => {
+    const app = await parked(inAmerica);
+
+    await app.play((driver) => driver.walks(EAST, 60).stands(1));
+
     expect(app.phone.output.snapshots.at(-1).away).toMatch(/^200 ft away/);
   });
 });

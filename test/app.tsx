@@ -41,7 +41,8 @@ export async function openApp({ prepare, onboarded = true, startAt, StreetMap = 
     phone,
     driver,
     renders: 0,
-    press: (label) => after(() => fireEvent.press(screen.getByLabelText(label))),
+    press: (label) =>
+      after(() => fireEvent.press(screen.queryByLabelText(label) ?? control(label))),
     type: (label, text) => after(() => fireEvent.changeText(screen.getByLabelText(label), text)),
     openLink: (url) => after(() => phone.openLink(url)),
     rows: (table) => phone.databaseFile.sql.getAllAsync(`SELECT * FROM ${table}`, []),

@@ -41,6 +41,11 @@ export function doubleTap(label) {
   });
 }
 
+/** Jest has no layout to drag across, so this starts from the swipe having been recognised. */
+export function swipeLeft(spot) {
+  return after(() => fireEvent(screen.getByTestId(`swipe-${spot.id}`), 'swipeableOpenStartDrag'));
+}
+
 export function minutesToReminders({ phone }) {
   return phone.notifier.pending().map(({ fireAtMs }) => (fireAtMs - phone.clock.now()) / 60_000);
 }

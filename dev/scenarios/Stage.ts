@@ -55,6 +55,8 @@ export class Stage {
       case 'relaunch':
         return this.relaunch();
       case 'save':
+        // Every way of saving opens the app.
+        foreground.set(true);
         return dispatch(saveSpot(spot?.id));
       case 'undo':
         return dispatch(undoSave());
@@ -76,7 +78,8 @@ export class Stage {
       case 'setHeight':
         return dispatch(changeSettings({ heightCm: event.cm }));
       case 'report':
-        return;
+        // The tracker looks at the clock once a second, and a report may fall in between.
+        return foreground.value && this.runtime.toolkit.tracker.tick();
     }
   }
 }

@@ -7,7 +7,7 @@ const LONGEST_SCENARIO_S = 366 * 24 * 3600;
 
 const t = z.number().min(0).max(LONGEST_SCENARIO_S);
 const vector = z.tuple([z.number(), z.number(), z.number()]);
-const minutes = z.int().min(1).max(LONGEST_MIN);
+const minutes = z.int().positive();
 
 /** Sensor values are any numbers, since coping with impossible ones is the app's job. */
 const event = z.discriminatedUnion('type', [
@@ -29,7 +29,12 @@ const event = z.discriminatedUnion('type', [
     mag: vector,
   }),
   z.object({ t, type: z.literal('declination'), deg: z.number() }),
-  z.object({ t, type: z.literal('meter'), durationMin: minutes, leadMin: z.int().positive() }),
+  z.object({
+    t,
+    type: z.literal('meter'),
+    durationMin: minutes.max(LONGEST_MIN),
+    leadMin: minutes,
+  }),
   z.object({ t, type: z.literal('extend'), minutes }),
   z.object({
     t,

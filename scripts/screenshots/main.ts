@@ -10,16 +10,16 @@ type Look = { width: number; height: number; colorScheme: 'light' | 'dark' };
 const FOLDER = 'screenshots';
 const FIRST_BUNDLE_WITHIN_MS = 600_000;
 
-const LOOKS: Look[] = [
-  { width: 390, height: 844, colorScheme: 'light' },
-  { width: 390, height: 844, colorScheme: 'dark' },
-  { width: 320, height: 568, colorScheme: 'light' },
-  { width: 320, height: 568, colorScheme: 'dark' },
-];
+const LOOKS: Record<string, Look> = {
+  '390-light': { width: 390, height: 844, colorScheme: 'light' },
+  '390-dark': { width: 390, height: 844, colorScheme: 'dark' },
+  '320-light': { width: 320, height: 568, colorScheme: 'light' },
+  '320-dark': { width: 320, height: 568, colorScheme: 'dark' },
+};
 
-async function takeTour(browser: Browser, url: string, look: Look): Promise<void> {
-  const { colorScheme, ...viewport } = look;
-  const folder = `${FOLDER}/${viewport.width}-${colorScheme}`;
+async function takeTour(browser: Browser, url: string, name: string): Promise<void> {
+  const { colorScheme, ...viewport } = LOOKS[name]!;
+  const folder = `${FOLDER}/${name}`;
   const page = await browser.newPage({ viewport, colorScheme, deviceScaleFactor: 2 });
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(String(error)));
@@ -38,20 +38,24 @@ async function takeTour(browser: Browser, url: string, look: Look): Promise<void
   console.log(`Wrote ${folder}`);
 }
 
-async function main(): Promise<void> {
+async function main(names: string[]): Promise<void> {
+  const known = Object.keys(LOOKS);
+  if (!names.every((name) => known.includes(name)))
+    throw new Error(`Choose from: ${known.join(', ')}`);
+
   const executablePath =
     process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
   rmSync(FOLDER, { recursive: true, force: true });
   const server = await startDevServer();
   try {
     await using browser = await chromium.launch({ executablePath });
-    for (const look of LOOKS) await takeTour(browser, server.url, look);
+    for (const name of names.length > 0 ? names : known) await takeTour(browser, server.url, name);
   } finally {
     server.stop();
   }
 }
 
-main().catch((error: Error) => {
+main(process.argv.slice(2)).catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

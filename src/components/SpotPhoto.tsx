@@ -33,6 +33,7 @@ export default function SpotPhoto({ name, size }: Props): ReactNode {
       ) : (
         <Image
           source={source}
+          accessible
           accessibilityLabel={t('photo.label')}
           // A copy in the disk cache would outlive the photo's deletion.
           cachePolicy="memory"

@@ -27,7 +27,7 @@ export default function TitleBar({ title, subtitle, exit }: Props): ReactNode {
           {title}
         </Text>
         {subtitle && (
-          <Text variant="small" color="secondaryText" numberOfLines={1}>
+          <Text variant="small" color="secondaryText" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -16,8 +16,8 @@ export type Spot = MaybePlace & {
   handSetLevel: number | null;
   pressureHpa: number | null;
   street: string | null;
-  /** How often the geocoder has been asked about the pin where it is now. */
-  streetLookups: number;
+  /** Of the street, for the pin where it is now. "No street here" is an answer too. */
+  lookup: 'unasked' | 'failed' | 'answered';
   bay: string | null;
   note: string | null;
   /** iOS moves the app's folder on every update, so this is only the file's name. */
@@ -43,7 +43,7 @@ export function newSpot(id: string, whereabouts: Whereabouts, nowMs: number): Sp
     ...whereabouts,
     handSetLevel: null,
     street: null,
-    streetLookups: 0,
+    lookup: 'unasked',
     bay: null,
     note: null,
     photoPath: null,

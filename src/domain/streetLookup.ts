@@ -1,14 +1,16 @@
 import { isPlaced, type Place } from './place';
-import type { Spot } from './spot';
+import { ageMs, type Spot } from './spot';
+import { MINUTE_MS, MINUTES_PER_DAY } from './time';
 
-export const MOST_LOOKUPS = 5;
+const RETRY_ENDED_FOR_MS = 7 * MINUTES_PER_DAY * MINUTE_MS;
 /** The street under a pin this rough, as approximate location gives, would be the wrong one. */
 const TOO_ROUGH_FROM_M = 1000;
 
-export function needsStreet(spot: Spot, online: boolean): spot is Spot & Place {
-  if (!isPlaced(spot) || spot.street !== null) return false;
+export function needsStreet(spot: Spot, online: boolean, nowMs: number): spot is Spot & Place {
+  if (!isPlaced(spot) || spot.lookup === 'answered') return false;
   if ((spot.accuracyM ?? Infinity) >= TOO_ROUGH_FROM_M) return false;
-  if (spot.streetLookups > 0) return online && spot.streetLookups < MOST_LOOKUPS;
+  const isActive = spot.state === 'active';
   // An ended spot that was never looked up had the switch off, so it stays private.
-  return spot.state === 'active';
+  if (spot.lookup === 'unasked') return isActive;
+  return online && (isActive || ageMs(spot, nowMs) < RETRY_ENDED_FOR_MS);
 }

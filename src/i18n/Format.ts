@@ -71,16 +71,21 @@ export class Format {
     return (hours > 0 ? [this.number(hours), ...parts] : parts).join(':');
   }
 
-  clock(timeMs: number): string {
+  clock(timeMs: number, languageTag = this.locale.tag): string {
     // A formatter kept between calls would keep the time zone it was made in.
     const time = new Date(timeMs).toLocaleTimeString(
-      this.locale.tag,
+      languageTag,
       this.locale.uses24HourClock
         ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
         : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
     );
     // Hermes on Android may count the hour after midnight as 24.
     return time.replace(/^24/, '00');
+  }
+
+  /** For a box that is read back, which "午後3:29" could not be. */
+  editableClock(timeMs: number): string {
+    return this.clock(timeMs, 'en');
   }
 
   /** A clock time in the next 24 hours: "15:29" or "00:25 tomorrow". */

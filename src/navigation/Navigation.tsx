@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
@@ -13,6 +14,9 @@ import { destinationChanged } from '@/store/shell/slice';
 import { usePalette } from '@/theme';
 import RootStack from './RootStack';
 
+/** A request starts the stack afresh, which closes whatever was left open. */
+const STACKS = { Park: [{ name: 'Tabs' }], Find: [{ name: 'Tabs' }, { name: 'Find' }] };
+
 export default function Navigation(): ReactNode {
   const dispatch = useAppDispatch();
   const navigator = useNavigationContainerRef();
@@ -25,9 +29,8 @@ export default function Navigation(): ReactNode {
   useEffect(() => {
     if (!isReady || !destination) return;
     dispatch(destinationChanged(null));
-    if (navigator.getCurrentRoute()?.name === destination) return;
-    navigator.navigate('Tabs', { screen: 'Park' }, { pop: true });
-    if (destination === 'Find') navigator.navigate('Find');
+    if (destination === 'Find' && navigator.getCurrentRoute()?.name === 'Find') return;
+    navigator.dispatch(CommonActions.reset({ routes: STACKS[destination] }));
   }, [destination, dispatch, isReady, navigator]);
 
   function reveal(): void {

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import SheetHost from '@/components/ui/SheetHost';
 import type { Spot } from '@/domain/spot';
 import { useAppSelector } from '@/hooks/useStore';
 import CameraScreen from '@/screens/CameraScreen';
@@ -37,7 +38,7 @@ export default function RootStack({ launch }: Props): ReactNode {
     if (!onboarded) return <Stack.Screen name="Onboarding" component={OnboardingScreen} />;
     return (
       <>
-        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Tabs" component={Tabs} options={{ animation: 'none' }} />
         <Stack.Screen name="PastSpot" component={PastSpotScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} options={SHEET} />
@@ -47,7 +48,12 @@ export default function RootStack({ launch }: Props): ReactNode {
   }
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>{screens()}</Stack.Navigator>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation }}
+      screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
+    >
+      {screens()}
+    </Stack.Navigator>
   );
 }
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '@/components/ui/Icon';
 import { useWording } from '@/hooks/useWording';
@@ -17,15 +18,16 @@ export default function Tabs(): ReactNode {
   const { t } = useWording();
   const { secondaryText } = usePalette();
   const insets = useSafeAreaInsets();
+  const labelGrowth = TYPE.tiny.lineHeight * (useWindowDimensions().fontScale - 1);
   return (
     <Tab.Navigator
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.tabs.${name}`),
-        tabBarAccessibilityLabel: t(`common.tabs.${name}`),
         tabBarInactiveTintColor: secondaryText,
         tabBarLabelStyle: TYPE.tiny,
-        tabBarStyle: { height: SIZE.row + insets.bottom },
+        tabBarStyle: { height: SIZE.row + labelGrowth + insets.bottom },
+        tabBarAllowFontScaling: true,
         tabBarIcon: ({ focused }) =>
           focused ? (
             <Icon name={ICONS[name]} size={24} color="accentText" />

@@ -1,26 +1,18 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 import Page from '@/components/Page';
 import TitleBar from '@/components/TitleBar';
 import Button from '@/components/ui/Button';
-import { BAY_LIMIT, NOTE_LIMIT, type Spot } from '@/domain/spot';
-import { countCharacters } from '@/domain/typing/text';
-import CountedField from '@/features/details/CountedField';
+import type { Spot } from '@/domain/spot';
+import DetailsFields from '@/features/details/DetailsFields';
 import DiscardGuard from '@/features/details/DiscardGuard';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useDetailsDraft } from '@/features/details/useDetailsDraft';
 import { useWording } from '@/hooks/useWording';
-import { saveDetails } from '@/store/parking/details';
 
 type Props = { spot: Spot; focus: 'note' | 'bay' };
 
 export default function DetailsScreen({ spot, focus }: Props): ReactNode {
   const { t } = useWording();
-  const { submit, isDone } = useSubmit();
-  const [bay, setBay] = useState(spot.bay ?? '');
-  const [note, setNote] = useState(spot.note ?? '');
-  const fits = countCharacters(bay) <= BAY_LIMIT && countCharacters(note) <= NOTE_LIMIT;
-  const hasChanges = bay !== (spot.bay ?? '') || note !== (spot.note ?? '');
-
+  const draft = useDetailsDraft(spot);
   return (
     <Page
       header={<TitleBar title={t('details.title')} exit="close" />}
@@ -28,36 +20,13 @@ export default function DetailsScreen({ spot, focus }: Props): ReactNode {
         <Button
           kind="filled"
           label={t('common.save')}
-          disabled={!fits}
-          onPress={() => submit(saveDetails(spot.id, { note, bay }))}
+          disabled={!draft.fits}
+          onPress={draft.save}
         />
       }
     >
-      <CountedField
-        label={t('spot.bay')}
-        placeholder={t('details.bayPlaceholder')}
-        value={bay}
-        onChangeText={setBay}
-        limit={BAY_LIMIT}
-        autoFocus={focus === 'bay'}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <CountedField
-        label={t('spot.note')}
-        placeholder={t('details.notePlaceholder')}
-        value={note}
-        onChangeText={setNote}
-        limit={NOTE_LIMIT}
-        autoFocus={focus === 'note'}
-        multiline
-        style={styles.note}
-      />
-      <DiscardGuard hasChanges={hasChanges && !isDone} />
+      <DetailsFields draft={draft} focus={focus} />
+      <DiscardGuard hasChanges={draft.isUnsaved} />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { minHeight: 128, maxHeight: 192, textAlignVertical: 'top' },
-});

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 import NativeMap, { Marker } from 'react-native-maps';
 import { placeAt } from '@/domain/place';
@@ -17,9 +18,9 @@ export default function StreetMap({
   walker,
   onUnavailable,
 }: StreetMapProps): ReactNode {
+  const { t } = useTranslation();
   const map = useRef<NativeMap>(null);
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const [isPanned, setIsPanned] = useState(false);
   // Only Google's map says when its tiles have come.
   const [awaitsTiles, setAwaitsTiles] = useState(Platform.OS === 'android');
 
@@ -30,8 +31,8 @@ export default function StreetMap({
   );
 
   useEffect(() => {
-    if (!isPanned) map.current?.animateToRegion(region);
-  }, [isPanned, region]);
+    map.current?.animateToRegion(region);
+  }, [region]);
 
   useEffect(() => {
     if (!awaitsTiles) return;
@@ -48,11 +49,13 @@ export default function StreetMap({
       ref={map}
       initialRegion={region}
       userInterfaceStyle={scheme}
+      accessibilityLabel={t('map.label')}
+      // It frames the whole walk by itself, and a drag on it must scroll the page.
+      scrollEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onPanDrag={() => setIsPanned(true)}
       onMapLoaded={() => setAwaitsTiles(false)}
       style={StyleSheet.absoluteFill}
     >

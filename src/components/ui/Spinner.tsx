@@ -7,7 +7,12 @@ export default function Spinner(): ReactNode {
   const { t } = useWording();
   const { accentText } = usePalette();
   return (
-    <ActivityIndicator aria-label={t('common.loading')} color={accentText} style={styles.spinner} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('common.loading')}
+      color={accentText}
+      style={styles.spinner}
+    />
   );
 }
 

@@ -1,8 +1,9 @@
-import { NOWHERE, placeAt } from '../place';
+import { NOWHERE, placeAt, type Place } from '../place';
 import { ageMs, type Pin, type Spot } from '../spot';
 import { SECOND_MS } from '../time';
 import { isFresh, isGood, type Fix } from './fix';
 import { isLost, legEnd, legErrorM, type Leg } from './leg';
+import type { Walker } from './walker';
 
 /** The last good fix and the steps taken since. */
 export type Track = { fix: Fix; leg: Leg };
@@ -30,9 +31,17 @@ export function pinAtSave(track: Track | null, latestFix: Fix | null, nowMs: num
   return { lat, lon, accuracyM, source: 'estimated', awaitedFix: 'good' };
 }
 
+/** Just after a relaunch, the only position known is the walker's, measured from the old spot. */
+export function pinAtWalker(walker: Walker, oldSpot: Spot & Place): Pin {
+  const accuracyM = (oldSpot.accuracyM ?? 0) + walker.doubtM;
+  return { ...placeAt(walker, oldSpot), accuracyM, source: 'estimated', awaitedFix: 'good' };
+}
+
 export function awaitsFix(spot: Spot, fix: Fix): boolean {
   if (isGood(fix, fix.atMs)) return spot.awaitedFix !== null;
-  return spot.awaitedFix === 'any' && ageMs(spot, fix.atMs) <= ANY_FIX_WITHIN_MS;
+  // Each move of the pin costs a street lookup, so one poor fix must clearly beat another.
+  const isClearlyBetter = 2 * fix.accuracyM <= (spot.accuracyM ?? Infinity);
+  return spot.awaitedFix === 'any' && isClearlyBetter && ageMs(spot, fix.atMs) <= ANY_FIX_WITHIN_MS;
 }
 
 /**
@@ -47,5 +56,5 @@ export function anchor(spot: Spot, legFromCar: Leg, fix: Fix): Spot {
 
   const { eastM, northM } = legEnd(legFromCar);
   const place = placeAt({ eastM: -eastM, northM: -northM }, fix);
-  return { ...spot, ...place, accuracyM, awaitedFix, street: null, streetLookups: 0 };
+  return { ...spot, ...place, accuracyM, awaitedFix, street: null, lookup: 'unasked' };
 }

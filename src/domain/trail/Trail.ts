@@ -1,4 +1,6 @@
+import { metresBetween, ORIGIN } from '../geometry';
 import { mayBeSameLevel } from '../position/level';
+import { ARRIVAL_M } from './guidance';
 import type { TrailPoint } from './point';
 import { Route } from './Route';
 import { extendSketch, type Stroke } from './sketch';
@@ -7,8 +9,7 @@ import { extendSketch, type Stroke } from './sketch';
 export class Trail {
   readonly route = new Route();
   sketch: Stroke[] = [];
-  /** Where the trail left the car's level, or its last point if it never did. */
-  exit: TrailPoint | null = null;
+  private lastOnCarLevel: TrailPoint | null = null;
   private readonly carLevel: number | null;
   private hasLeftCarLevel = false;
 
@@ -17,11 +18,20 @@ export class Trail {
     this.add(points);
   }
 
+  /**
+   * Where the trail left the car's level, or its last point if it never did. Null when that is at
+   * the car, as when the phone was locked right after Save: starting there would claim arrival.
+   */
+  get exit(): TrailPoint | null {
+    const last = this.lastOnCarLevel;
+    return last && metresBetween(last, ORIGIN) > ARRIVAL_M ? last : null;
+  }
+
   add(points: TrailPoint[]): void {
     for (const point of points) {
       this.route.add(point);
       this.hasLeftCarLevel ||= !mayBeSameLevel(point.level, this.carLevel);
-      if (!this.hasLeftCarLevel) this.exit = point;
+      if (!this.hasLeftCarLevel) this.lastOnCarLevel = point;
     }
     this.sketch = extendSketch(this.sketch, points);
   }

@@ -15,7 +15,7 @@ export type Guidance = {
 };
 
 const LOOK_AHEAD_M = 15;
-const ARRIVAL_M = 10;
+export const ARRIVAL_M = 10;
 const AT_STAIRS_M = 6;
 const SHORTCUT_SAVES_OVER_M = 50;
 

@@ -39,8 +39,9 @@ export function placeTrail(
 ): TrailPoint[] {
   let level = spot.level;
   return points.map((point) => {
-    // A point taken while the barometer warmed up is on the level of the one before it.
-    level = withLevel(point, groundHpa).level ?? level;
+    // A good fix is at the street. Any other point without a reading stays on the level before.
+    if (point.pressureHpa !== null) level = withLevel(point, groundHpa).level;
+    else if (point.source === 'gps' && spot.level !== null) level = 0;
     return { ...point, ...placeBeside(spot, point), level };
   });
 }

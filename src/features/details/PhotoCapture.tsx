@@ -16,16 +16,18 @@ export default function PhotoCapture({ spotId }: Props): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const { submit } = useSubmit();
+  const [torch, setTorch] = useState(false);
   const [shotUri, setShotUri] = useState<string | null>(null);
 
   useEffect(() => () => void dispatch(discardShots()), [dispatch]);
 
-  if (!shotUri) return <ShootStep onShot={setShotUri} />;
+  if (!shotUri) return <ShootStep torch={torch} onTorch={setTorch} onShot={setShotUri} />;
   return (
     <CameraFrame
       picture={
         <Image
           source={{ uri: shotUri }}
+          accessible
           accessibilityLabel={t('photo.label')}
           cachePolicy="none"
           contentFit="contain"

@@ -8,13 +8,12 @@ import type { Shutter } from '@/services/Views';
 import { attempt } from '@/store/attempt';
 import CameraFrame from './CameraFrame';
 
-type Props = { onShot(uri: string): void };
+type Props = { torch: boolean; onTorch(isOn: boolean): void; onShot(uri: string): void };
 
-export default function ShootStep({ onShot }: Props): ReactNode {
+export default function ShootStep({ torch, onTorch, onShot }: Props): ReactNode {
   const { t } = useWording();
   const { Viewfinder } = useServices();
   const dispatch = useAppDispatch();
-  const [torch, setTorch] = useState(false);
   const [isBroken, setIsBroken] = useState(false);
   // Null until the camera is ready, and again while it is taking a picture.
   const [shutter, setShutter] = useState<Shutter | null>(null);
@@ -48,7 +47,7 @@ export default function ShootStep({ onShot }: Props): ReactNode {
       <Button
         icon={torch ? 'flashlight' : 'flashlight-outline'}
         label={t(torch ? 'photo.torchOff' : 'photo.torchOn')}
-        onPress={() => setTorch(!torch)}
+        onPress={() => onTorch(!torch)}
       />
       <Button
         kind="filled"

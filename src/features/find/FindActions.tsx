@@ -17,10 +17,10 @@ export default function FindActions({ spot }: Props): ReactNode {
   const { t } = useWording();
   const { tracker } = useServices();
   const dispatch = useAppDispatch();
-  const isLost = useAppSelector((state) => state.tracking.status === 'lost');
+  const offersStairs = useAppSelector((state) => state.tracking.offersStairs);
   return (
     <>
-      {isLost && (
+      {offersStairs && (
         <Button
           kind="filled"
           label={t('find.startFromStairs')}

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
 import Touchable from '@/components/ui/Touchable';
@@ -25,7 +25,7 @@ export default function PocketCover({ onLeave }: Props): ReactNode {
   return (
     <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={() => undefined}>
       <StatusBar hidden />
-      <View style={[styles.cover, { backgroundColor: blackout }]}>
+      <ScrollView style={{ backgroundColor: blackout }} contentContainerStyle={styles.cover}>
         <Icon name="pulse-outline" size={40} color="blackoutText" />
         <Text variant="display" color="blackoutText" centred>
           {isEstimate ? t('find.pocket.about', { distance }) : distance}
@@ -46,14 +46,14 @@ export default function PocketCover({ onLeave }: Props): ReactNode {
             {t('find.pocket.leave')}
           </Text>
         </Touchable>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   cover: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xl,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRecyclingState } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -22,7 +23,6 @@ export default function HistoryRow({ spot, todayMs, onDelete }: Props): ReactNod
   const navigation = useNavigation();
   const backgroundColor = usePalette().destructive;
   const swipeable = useRef<SwipeableMethods>(null);
-  const isSwiped = useRef(false);
   const title = spotTitle(spot, words);
   const summary = t('history.summary', {
     when: format.past(Date.parse(spot.createdAt), todayMs),
@@ -30,20 +30,17 @@ export default function HistoryRow({ spot, todayMs, onDelete }: Props): ReactNod
   });
 
   // The list hands this row on to other spots, which must not inherit an open swipe.
-  useLayoutEffect(() => {
-    swipeable.current?.reset();
-    isSwiped.current = false;
-  }, [spot.id]);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [spot.id]);
+  useLayoutEffect(() => swipeable.current?.reset(), [spot.id]);
 
   function askToDelete(): void {
     swipeable.current?.close();
     onDelete(spot);
   }
 
-  // Hidden from screen readers, which get the row's own Delete action.
   const deleteButton = (): ReactNode => (
     <Touchable
-      aria-hidden
+      aria-hidden={!isSwiped}
       label={t('history.delete')}
       onPress={askToDelete}
       style={[styles.delete, { backgroundColor }]}
@@ -58,16 +55,17 @@ export default function HistoryRow({ spot, todayMs, onDelete }: Props): ReactNod
   return (
     <Swipeable
       ref={swipeable}
+      testID={`swipe-${spot.id}`}
       renderRightActions={deleteButton}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
-      onSwipeableClose={() => (isSwiped.current = false)}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       containerStyle={styles.row}
     >
       <Panel>
         <Touchable
           label={`${title}, ${summary}`}
-          onPress={() => !isSwiped.current && navigation.navigate('PastSpot', { spot })}
+          onPress={() => !isSwiped && navigation.navigate('PastSpot', { spot })}
           accessibilityActions={[{ name: 'delete', label: t('history.delete') }]}
           onAccessibilityAction={askToDelete}
         >

@@ -7,7 +7,7 @@ import { clamp } from '@/domain/numbers';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useWording } from '@/hooks/useWording';
 import { feel } from '@/store/device/feel';
-import { RADIUS, usePalette } from '@/theme';
+import { usePalette } from '@/theme';
 import DialFace from './DialFace';
 import { drag, grip, snap, STEP_MIN, type Grip } from './dialTurn';
 
@@ -74,7 +74,8 @@ export default function Dial({ minutes, headline, caption, onTurn }: Props): Rea
         </View>
       </GestureDetector>
       {/* The hub covers the gesture, so a drag that starts on it scrolls the page. */}
-      <View style={[styles.hub, { backgroundColor }]}>
+      <View style={[styles.hub, { backgroundColor }]} />
+      <View style={styles.words}>
         <Text variant={isRoomy ? 'display' : 'title'} centred maxFontSizeMultiplier={1}>
           {headline}
         </Text>
@@ -88,5 +89,7 @@ export default function Dial({ minutes, headline, caption, onTurn }: Props): Rea
 
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center' },
-  hub: { position: 'absolute', inset: '17%', justifyContent: 'center', borderRadius: RADIUS.round },
+  // A phone tests touches against the square, so even its corners must stay off the ring.
+  hub: { position: 'absolute', inset: '27%' },
+  words: { position: 'absolute', inset: '17%', justifyContent: 'center', pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import Banner from '@/components/ui/Banner';
 import Button from '@/components/ui/Button';
 import ConfirmedButton from '@/components/ui/ConfirmedButton';
 import SideBySide from '@/components/ui/SideBySide';
@@ -13,23 +14,26 @@ export default function MeterActions({ planning: { current, plan } }: Props): Re
   const { t } = useWording();
   const { submit } = useSubmit();
   return (
-    <SideBySide>
-      {current && (
-        <ConfirmedButton
-          label={t('meter.cancel')}
-          question={t('meter.cancelQuestion')}
-          detail={t('meter.cancelDetail')}
-          yes={t('meter.cancelConfirm')}
-          no={t('meter.keep')}
-          onYes={() => submit(cancelMeter())}
+    <>
+      {plan?.capped && <Banner icon="information-circle-outline" title={t('meter.capped')} />}
+      <SideBySide>
+        {current && (
+          <ConfirmedButton
+            label={t('meter.cancel')}
+            question={t('meter.cancelQuestion')}
+            detail={t('meter.cancelDetail')}
+            yes={t('meter.cancelConfirm')}
+            no={t('meter.keep')}
+            onYes={() => submit(cancelMeter())}
+          />
+        )}
+        <Button
+          kind="filled"
+          label={t(current ? 'meter.extend' : 'meter.start')}
+          disabled={!plan}
+          onPress={() => plan && submit(windMeter(plan.winding, plan.timer.leadMin))}
         />
-      )}
-      <Button
-        kind="filled"
-        label={t(current ? 'meter.extend' : 'meter.start')}
-        disabled={!plan}
-        onPress={() => plan && submit(windMeter(plan.winding, plan.timer.leadMin))}
-      />
-    </SideBySide>
+      </SideBySide>
+    </>
   );
 }

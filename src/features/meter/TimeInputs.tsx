@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Input from '@/components/ui/Input';
 import Panel from '@/components/ui/Panel';
 import Problem from '@/components/ui/Problem';
@@ -15,6 +15,8 @@ import type { MeterPlanning } from './useMeterPlan';
 
 type Props = { planning: MeterPlanning };
 
+/** Android has no such keypad. Its number pad types "1529" or "15.29". */
+const TIME_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad';
 const BOX_WIDTH = { number: 48, time: 96 };
 
 export default function TimeInputs({ planning }: Props): ReactNode {
@@ -23,7 +25,7 @@ export default function TimeInputs({ planning }: Props): ReactNode {
   const { clock, locale } = useServices();
   const { fontScale } = useWindowDimensions();
   const length = entry.by === 'length' ? entry : lengthEntry(plan?.amountMin ?? 0);
-  const plannedEnd = plan ? format.clock(expiryMs(plan.timer)) : '';
+  const plannedEnd = plan ? format.editableClock(expiryMs(plan.timer)) : '';
 
   const lengthBox = (part: 'hours' | 'minutes'): ReactNode => (
     <Input
@@ -60,7 +62,7 @@ export default function TimeInputs({ planning }: Props): ReactNode {
             value={entry.by === 'end' ? entry.text : plannedEnd}
             onChangeText={typeEnd}
             isWrong={!plan && entry.by === 'end'}
-            keyboardType="numbers-and-punctuation"
+            keyboardType={TIME_KEYPAD}
             autoCorrect={false}
             selectTextOnFocus
             style={[styles.box, { width: BOX_WIDTH.time * fontScale }]}

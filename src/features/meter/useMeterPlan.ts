@@ -37,7 +37,7 @@ export function useMeterPlan(spotId: string): MeterPlanning {
   const form = { nowMs, current, entry, preferredLeadMin, setEntry, setPreferredLeadMin };
   const reading = readEntry(entry, current, nowMs);
   if ('problem' in reading) {
-    const problem = t(`meter.problem.${reading.problem}`, { example: format.clock(nowMs) });
+    const problem = t(`meter.problem.${reading.problem}`, { example: format.editableClock(nowMs) });
     return { ...form, plan: null, problem };
   }
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import Button from '@/components/ui/Button';
 import Confirmation from '@/components/ui/Confirmation';
@@ -12,7 +11,6 @@ import { replaceAsked } from '@/store/parking/slice';
 export default function SaveNewButton(): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
   const canSave = useAppSelector((state) => canLocate(state.device.access.location));
   const isAsking = useAppSelector((state) => state.parking.askingToReplace);
   return (
@@ -22,7 +20,7 @@ export default function SaveNewButton(): ReactNode {
         disabled={!canSave}
         onPress={() => dispatch(replaceAsked(true))}
       />
-      {isAsking && isFocused && (
+      {isAsking && (
         <Confirmation
           question={t('spot.replaceQuestion')}
           detail={t('spot.replaceDetail')}

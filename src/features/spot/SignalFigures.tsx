@@ -14,13 +14,13 @@ export default function SignalFigures(): ReactNode {
   return (
     <FigureStrip>
       <Figure
-        value={distance ? t('spot.plusMinus', { distance }) : t('spot.unknown')}
+        value={distance ? t('spot.plusMinus', { distance }) : t('spot.noFigure')}
         caption={t('spot.accuracy')}
       />
       <Figure value={t(`spot.signalIs.${signal}`)} caption={t('spot.signal')} />
       <Figure
-        value={level === null ? t('spot.unknown') : format.levelNumber(level)}
-        caption={t('spot.level')}
+        value={level === null ? t('spot.noFigure') : format.levelNumber(level)}
+        caption={level === null ? format.level(null) : t('spot.level')}
       />
     </FigureStrip>
   );

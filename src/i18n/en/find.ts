@@ -33,7 +33,8 @@ export const find = {
   sameLevel: 'This level',
   carLevel: 'Your car',
   lost: 'Cannot tell where you are',
-  lostDetail:
+  lostUseDetails: 'Outdoors, wait a moment for a signal. Until then, go by what you saved.',
+  lostUseStairs:
     'Outdoors, wait a moment for a signal. Indoors, go to the lift or stairs you used on the car’s level, and start from there.',
   startFromStairs: 'Start from the lift or stairs',
   shortcut: 'Only {{distance}} in a straight line',

@@ -20,6 +20,7 @@ export const meter = {
   capped: 'Capped at 24 h from now.',
   runningUntil: 'Running until {{time}}',
   ranOutAt: 'Ran out at {{time}}',
+  ranOut: 'Ran out: {{time}}',
   start: 'Start',
   extend: 'Extend',
   cancel: 'Cancel timer',

@@ -7,7 +7,7 @@ export const spot = {
   signal: 'Signal',
   signalIs: { good: 'Good', weak: 'Weak', searching: 'Looking', none: 'None' },
   level: 'Level',
-  unknown: 'Unknown',
+  noFigure: '–',
   lastParked: 'Last parked {{day}} · {{duration}}',
   today: 'today',
   yesterday: 'yesterday',

@@ -15,7 +15,7 @@ const VERSION_1 = `
     handSetLevel INTEGER,
     pressureHpa REAL,
     street TEXT,
-    streetLookups INTEGER NOT NULL,
+    lookup TEXT NOT NULL CHECK (lookup IN ('unasked', 'failed', 'answered')),
     bay TEXT,
     note TEXT,
     photoPath TEXT

@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 import { upcomingReminders } from '@/domain/meter/reminders';
+import { openHeadless } from '../../../dev/scenarios/headless';
+import { createTestPhone } from '../../../test/fakes';
 import { DOINGS, playDay } from '../../../test/randomDay';
+import { deletePastSpot } from '../history/pastSpots';
+import { saveSpot, undoSave } from '../parking/save';
+import { launch } from '../shell/launch';
 
 const RUNS = Number(process.env.RUNS ?? 100);
 const TIMEOUT_MS = 60_000 + 100 * RUNS;
@@ -24,8 +29,11 @@ function afterAnyDay(promise, check) {
   const property = fc.asyncProperty(steps, fates, async (...day) => {
     const outcome = await playDay(...day);
     const { sql, erase } = outcome.phone.databaseFile;
-    await check({ ...outcome, query: (source) => sql.getAllAsync(source, []) });
-    await erase();
+    try {
+      await check({ ...outcome, query: (source) => sql.getAllAsync(source, []) });
+    } finally {
+      await erase();
+    }
   });
   it(promise, () => fc.assert(property, { numRuns: RUNS }), TIMEOUT_MS);
 }
@@ -35,6 +43,18 @@ const LIVE_TIMERS = `SELECT * FROM meter_timers WHERE state != 'cancelled'`;
 
 afterAnyDay('reopens with exactly what the driver was last shown', ({ shown, reopened }) => {
   expect(reopened).toEqual(shown);
+});
+
+it('keeps a spot that Undo restores just before it is deleted from History', async () => {
+  const { store } = (await openHeadless(await createTestPhone())).runtime;
+  await store.dispatch(saveSpot());
+  const first = store.getState().parking.spot;
+  await store.dispatch(saveSpot(first.id));
+
+  await Promise.all([store.dispatch(undoSave()), store.dispatch(deletePastSpot(first))]);
+
+  await store.dispatch(launch());
+  expect(store.getState().parking.spot).toEqual(first);
 });
 
 afterAnyDay('has at most one active spot', async ({ query }) => {

@@ -20,7 +20,9 @@ export function readSketch(spotId: string): Thunk<Promise<Stroke[]>> {
 }
 
 export function deletePastSpot(spot: Spot): Attempt {
-  return withDatabase('deleteFailed', async (sql, { dispatch, analytics }) => {
+  return withDatabase('deleteFailed', async (sql, { dispatch, getState, analytics }) => {
+    // Undo may have made it the active spot again while this waited its turn.
+    if (getState().parking.spot?.id === spot.id) return;
     await deleteSpot(sql, spot.id);
     dispatch(pastSpotDeleted(spot.id));
     analytics.track('past_spot_deleted', {});

@@ -1,6 +1,7 @@
 import { canLocate } from '@/domain/access';
 import { ageMs, UNDO_WINDOW_MS } from '@/domain/spot';
 import { readAccess } from '../device/access';
+import { exactAlarmsAsked } from '../meter/slice';
 import { saveSpot } from '../parking/save';
 import { replaceAsked } from '../parking/slice';
 import type { Thunk } from '../thunk';
@@ -11,6 +12,8 @@ export function answerRequest(): Thunk {
   return (dispatch, getState) => {
     const action = getState().shell.request;
     dispatch(requestChanged(null));
+    dispatch(replaceAsked(false));
+    dispatch(exactAlarmsAsked(false));
     // Onboarding is already on screen, and a save kept until after it would pin the wrong place.
     if (!getState().settings.onboarded) return;
     if (action === 'find') dispatch(answerFind());

@@ -1,7 +1,7 @@
 import { wrapDeg } from '@/domain/geometry';
 import { followMotion, isReadable, type Compass, type Motion } from '@/domain/position/heading';
 import type { Step } from '@/domain/position/leg';
-import { batchStartMs, poseOf, spreadSteps, type Pose } from '@/domain/position/steps';
+import { batchStartMs, poseOf, spreadSteps, stepsSince, type Pose } from '@/domain/position/steps';
 import type { Stop } from '@/services/watch';
 
 /** Two minutes of motion, far more than a batch of steps covers. */
@@ -15,7 +15,7 @@ export class Pacer {
   private compass: Compass | null = null;
   private declinationDeg = 0;
   private poses: Pose[] = [];
-  private lastBatchAtMs = -Infinity;
+  private lastBatch = { atMs: -Infinity, count: 0, strideM: 0, poses: [] as Pose[] };
   private readonly headingListeners = new Set<(headingDeg: number) => void>();
 
   /** Clockwise from true north. */
@@ -31,7 +31,7 @@ export class Pacer {
   }
 
   isWalking(nowMs: number): boolean {
-    return Math.abs(nowMs - this.lastBatchAtMs) <= WALKING_FOR_MS;
+    return Math.abs(nowMs - this.lastBatch.atMs) <= WALKING_FOR_MS;
   }
 
   takeDeclination(declinationDeg: number): void {
@@ -46,18 +46,31 @@ export class Pacer {
     for (const listener of this.headingListeners) listener(this.headingDeg!);
   }
 
-  /** Without a heading, steps lead nowhere and none are returned. */
   takeSteps({ count, strideM, lastPlacedAtMs }: Batch, nowMs: number): Step[] {
-    const previousAtMs = this.lastBatchAtMs;
+    const previousAtMs = this.lastBatch.atMs;
     const startMs = batchStartMs({ count, atMs: nowMs, previousAtMs, lastPlacedAtMs });
-    const covered = this.poses.filter((pose) => pose.atMs >= startMs);
+    const poses = this.poses.filter((pose) => pose.atMs >= startMs);
     this.poses = [];
-    this.lastBatchAtMs = nowMs;
-    if (!this.compass) return [];
+    this.lastBatch = { atMs: nowMs, count, strideM, poses };
+    const now: Pose = { atMs: nowMs, turnedDeg: this.compass?.turnedDeg ?? 0, jolt: 0 };
+    return this.stepsOver(poses.length > 0 ? poses : [now], count);
+  }
 
-    const now: Pose = { atMs: nowMs, turnedDeg: this.compass.turnedDeg, jolt: 1 };
+  /** An estimate of the steps that have been taken but not yet reported. */
+  unreportedSteps(): Step[] {
+    return this.stepsOver(this.poses, stepsSince(this.lastBatch, this.poses));
+  }
+
+  /** Without a heading, steps lead nowhere and none are returned. */
+  private stepsOver(poses: Pose[], count: number): Step[] {
+    if (!this.compass) return [];
     const northDeg = this.compass.northDeg + this.declinationDeg;
-    const poses = spreadSteps(count, covered.length > 0 ? covered : [now]);
-    return poses.map(({ atMs, turnedDeg }) => ({ atMs, turnedDeg, northDeg, lengthM: strideM }));
+    const lengthM = this.lastBatch.strideM;
+    return spreadSteps(count, poses).map(({ atMs, turnedDeg }) => ({
+      atMs,
+      turnedDeg,
+      northDeg,
+      lengthM,
+    }));
   }
 }

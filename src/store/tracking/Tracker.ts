@@ -1,6 +1,7 @@
 import { isPlaced, placeAt } from '@/domain/place';
 import { isGood, type Fix } from '@/domain/position/fix';
 import type { Motion } from '@/domain/position/heading';
+import { pinAtWalker } from '@/domain/position/pin';
 import { isPlausibleBatch, strideFor } from '@/domain/position/steps';
 import type { Spot, Whereabouts } from '@/domain/spot';
 import { directionOf } from '@/domain/trail/direction';
@@ -36,9 +37,12 @@ export class Tracker {
 
   whereabouts(): Whereabouts {
     const { pressureHpa, level } = this.altimeter;
-    // Until the barometer has warmed up, the level is the one from before the app was put away.
-    const measuredLevel = pressureHpa === null ? null : level;
-    return { ...this.locator.pin(this.clock.now()), level: measuredLevel, pressureHpa };
+    const { spot } = this.store.getState().parking;
+    const located = this.locator.pin(this.clock.now());
+    const walker = spot && this.walk?.walker(spot);
+    const pin =
+      !isPlaced(located) && walker && isPlaced(spot) ? pinAtWalker(walker, spot) : located;
+    return { ...pin, level, pressureHpa };
   }
 
   watchHeading(listener: (headingDeg: number) => void): Stop {
@@ -65,8 +69,7 @@ export class Tracker {
   }
 
   takePressure(hpa: number): void {
-    const nowMs = this.clock.now();
-    this.altimeter.takePressure(hpa, nowMs, this.locator.hasGoodFix(nowMs));
+    this.altimeter.takePressure(hpa, this.clock.now());
     this.tellWalk((walk, spot) => walk.takePressure(spot));
   }
 
@@ -128,8 +131,9 @@ export class Tracker {
     const { spot } = this.store.getState().parking;
     const walker = spot && this.walk && this.walk.walker(spot);
     const guidance = spot && walker && this.walk && this.walk.guidance(walker, spot);
+    const signal = this.locator.signal(nowMs);
     const sighting: Sighting = {
-      signal: this.locator.signal(nowMs),
+      signal,
       accuracyM: this.locator.pin(nowMs).accuracyM,
       place: spot && walker && isPlaced(spot) ? placeAt(walker, spot) : this.locator.place,
       level: this.altimeter.level,
@@ -137,6 +141,7 @@ export class Tracker {
       walker,
       guidance,
       direction: guidance && directionOf(guidance.bearingDeg, this.pacer.headingDeg),
+      offersStairs: signal !== 'searching' && (this.walk?.canStartFromStairs ?? false),
     };
     this.store.dispatch(sighted({ sighting, atMs: nowMs }));
   }

@@ -57,7 +57,7 @@ export class TrailKeeper {
   }
 
   /** Changes the car's place or level, and brings the trail along. */
-  revise(change: (spot: Spot) => Spot, groundHpa: number | null): Promise<boolean> {
+  revise(change: (spot: Spot) => Spot, groundHpa: number | null = null): Promise<boolean> {
     return this.write(async (sql, before) => {
       const spot = change(before);
       if (spot === before) return;
@@ -67,6 +67,7 @@ export class TrailKeeper {
         await placePoints(sql, spot.id, points);
       });
       this.trail = new Trail(points);
+      this.lastPoint = { ...this.lastPoint, level: points.at(-1)?.level ?? null };
       this.dispatch(spotChanged(spot));
       this.dispatch(trailSketched(this.trail.sketch));
     });

@@ -12,10 +12,10 @@ import {
   type Leg,
   type Step,
 } from '@/domain/position/leg';
-import { withLevel } from '@/domain/position/level';
-import { anchor, awaitsFix } from '@/domain/position/pin';
+import { mayBeSameLevel } from '@/domain/position/level';
+import { awaitsFix } from '@/domain/position/pin';
 import type { Walker } from '@/domain/position/walker';
-import { awaitsPressure, type Spot } from '@/domain/spot';
+import type { Spot } from '@/domain/spot';
 import { toIso } from '@/domain/time';
 import { guide, type Guidance } from '@/domain/trail/guidance';
 import { isPointDue, isTooFast, showsMovement, type TrailPoint } from '@/domain/trail/point';
@@ -27,6 +27,7 @@ import type { Pacer } from './Pacer';
 import { selectCanCountSteps } from './selectors';
 import type { WalkStatus } from './slice';
 import type { StoredWalk } from './storedWalk';
+import { Surveyor } from './Surveyor';
 import { TrailKeeper } from './TrailKeeper';
 
 export type Instruments = { altimeter: Altimeter; clock: Clock; locator: Locator; pacer: Pacer };
@@ -40,18 +41,24 @@ export class Walk {
   /** The level the driver says they are on, for as long as none is measured. */
   private statedLevel: number | null = null;
   private readonly keeper: TrailKeeper;
+  private readonly surveyor: Surveyor;
   private readonly instruments: Instruments;
   private readonly store: StoreAccess;
 
   constructor(stored: StoredWalk, instruments: Instruments, store: StoreAccess) {
     this.leg = resumeLeg(stored.checkpoint, instruments.clock.now());
     this.keeper = new TrailKeeper(stored, store.dispatch);
+    this.surveyor = new Surveyor(instruments.altimeter, this.keeper);
     this.instruments = instruments;
     this.store = store;
   }
 
   get lastPlacedAtMs(): number {
     return this.leg.startedAtMs;
+  }
+
+  get canStartFromStairs(): boolean {
+    return isLost(this.leg) && this.keeper.trail.exit !== null;
   }
 
   get status(): WalkStatus {
@@ -64,7 +71,7 @@ export class Walk {
   walker(spot: Spot): Walker | null {
     if (isLost(this.leg)) return null;
     const startDoubtM = this.legFix ? this.legFix.accuracyM + (spot.accuracyM ?? 0) : 0;
-    const level = this.instruments.altimeter.level ?? this.statedLevel;
+    const { level } = this;
     if (this.currentFix)
       return { ...this.leg.settled, level, doubtM: startDoubtM, estimated: false };
     return {
@@ -83,7 +90,10 @@ export class Walk {
 
   /** A fix that may move the pin does that first, so that it is measured from the right place. */
   async takeFix(fix: Fix, spot: Spot): Promise<void> {
-    if (awaitsFix(spot, fix) && !(await this.anchorAt(fix))) return;
+    if (awaitsFix(spot, fix)) {
+      const wholeLeg = this.instruments.pacer.unreportedSteps().reduce(withStep, this.leg);
+      if (!(await this.surveyor.anchorAt(fix, wholeLeg))) return;
+    }
     const car = this.store.getState().parking.spot;
     if (!car || !isPlaced(car) || !isGood(fix, fix.atMs)) return;
 
@@ -95,7 +105,7 @@ export class Walk {
     const shiftM = metresBetween(this.keeper.lastPoint, position);
     const isMoving = this.instruments.pacer.isWalking(fix.atMs) || showsMovement(fix, shiftM);
     if (isTooFast(fix)) this.keeper.openGap();
-    else if (isMoving) this.record(position, fix.atMs, 'gps');
+    else if (isMoving || this.hasChangedLevel) this.record(position, fix.atMs, 'gps');
   }
 
   takeStep(step: Step): void {
@@ -110,11 +120,8 @@ export class Walk {
     this.record(legEnd(this.leg), lastStep.atMs, 'dead_reckoning');
   }
 
-  async takePressure(spot: Spot): Promise<void> {
-    const { altimeter, clock } = this.instruments;
-    const { pressureHpa, level } = altimeter;
-    if (pressureHpa === null || !awaitsPressure(spot, clock.now())) return;
-    await this.keeper.revise((car) => ({ ...car, pressureHpa, level }), null);
+  takePressure(spot: Spot): Promise<void> {
+    return this.surveyor.takePressure(spot, this.instruments.clock.now());
   }
 
   missTime(elapsedMs: number): void {
@@ -128,10 +135,7 @@ export class Walk {
 
   async startFromStairs(): Promise<void> {
     // A start that the driver picked is too rough to place the car from.
-    const isFinal = await this.keeper.revise(
-      (car) => (car.awaitedFix ? { ...car, awaitedFix: null } : car),
-      null,
-    );
+    const isFinal = await this.surveyor.leavePinAsItIs();
     const { exit } = this.keeper.trail;
     if (!isFinal || !exit) return;
     this.leg = startLeg({ eastM: exit.eastM, northM: exit.northM }, this.instruments.clock.now());
@@ -150,20 +154,28 @@ export class Walk {
     return this.legFix === locator.freshFix(clock.now()) ? this.legFix : null;
   }
 
-  private anchorAt(fix: Fix): Promise<boolean> {
-    const { leg } = this;
-    const { baseline } = this.instruments.altimeter;
-    const groundHpa = baseline && !isLost(leg) ? baseline.groundHpa : null;
-    return this.keeper.revise(
-      (car) => (awaitsFix(car, fix) ? withLevel(anchor(car, leg, fix), groundHpa) : car),
-      groundHpa,
-    );
+  /** While the barometer warms up, a good fix alone shows that the walker is at the street. */
+  private get level(): number | null {
+    const carLevel = this.store.getState().parking.spot?.level ?? null;
+    const isAtStreet = this.currentFix !== null && carLevel !== null;
+    return this.instruments.altimeter.level ?? (isAtStreet ? 0 : this.statedLevel);
+  }
+
+  /** A lift moves the walker with no step and no shift, yet the way back needs both its ends. */
+  private get hasChangedLevel(): boolean {
+    return !mayBeSameLevel(this.level, this.keeper.lastPoint.level);
   }
 
   private record(position: Offset, atMs: number, source: TrailPoint['source']): void {
     if (this.store.getState().tracking.finding) return;
-    if (!isPointDue(this.keeper.lastPoint, position, atMs)) return;
-    const { level, pressureHpa } = this.instruments.altimeter;
-    void this.keeper.append({ ...position, t: toIso(atMs), source, level, pressureHpa });
+    if (!isPointDue(this.keeper.lastPoint, position, atMs) && !this.hasChangedLevel) return;
+    const { pressureHpa } = this.instruments.altimeter;
+    void this.keeper.append({
+      ...position,
+      t: toIso(atMs),
+      source,
+      level: this.level,
+      pressureHpa,
+    });
   }
 }

@@ -26,6 +26,7 @@ export type Sighting = {
   walker: Walker | null;
   guidance: Guidance | null;
   direction: Direction | null;
+  offersStairs: boolean;
 };
 
 type TrackingState = Sighting & {
@@ -41,8 +42,10 @@ const NO_WALK = {
   walker: null,
   guidance: null,
   direction: null,
+  offersStairs: false,
   sketch: [],
   lastSeen: null,
+  finding: false,
   goingStraight: false,
   pocketMode: false,
 };
@@ -53,7 +56,6 @@ const initialState: TrackingState = {
   place: NOWHERE,
   level: null,
   status: 'lost',
-  finding: false,
   ...NO_WALK,
 };
 

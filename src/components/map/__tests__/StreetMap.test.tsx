@@ -1,6 +1,8 @@
 import { renderAsync, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
 import { placeTrail } from '@/domain/trail/point';
 import { extendSketch } from '@/domain/trail/sketch';
+import { createWording } from '@/i18n/wording';
 import { LIGHT } from '@/theme/palette';
 import { EAST, NORTH } from '../../../../dev/scenarios/Driver';
 import { aSpot, aTrail } from '../../../../test/builders';
@@ -24,8 +26,17 @@ const trail = aTrail(
 );
 const sketch = extendSketch([], placeTrail(trail, car, null));
 
+function showMap() {
+  const { i18n } = createWording({ tag: 'en-GB' });
+  return renderAsync(
+    <I18nextProvider i18n={i18n}>
+      <StreetMap car={car} sketch={sketch} walker={null} />
+    </I18nextProvider>,
+  );
+}
+
 it('draws each kind of line its own way', async () => {
-  await renderAsync(<StreetMap car={car} sketch={sketch} walker={null} />);
+  await showMap();
 
   const lines = screen.getAllByTestId('line');
   expect(lines.map(({ props }) => [props.strokeColor, props.lineDashPattern])).toEqual([
@@ -36,7 +47,7 @@ it('draws each kind of line its own way', async () => {
 });
 
 it("starts the trail at the car's pin", async () => {
-  await renderAsync(<StreetMap car={car} sketch={sketch} walker={null} />);
+  await showMap();
 
   const [start] = screen.getAllByTestId('line')[0].props.coordinates;
   expect(screen.getAllByTestId('marker').at(-1)).toHaveProp('coordinate', {

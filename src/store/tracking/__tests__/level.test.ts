@@ -1,6 +1,7 @@
-import { EAST } from '../../../../dev/scenarios/Driver';
-import { parkTwoLevelsDown } from '../../../../dev/scenarios/journeys';
-import { outcomeWhen } from '../../../../test/scenario';
+import { EAST, SOUTH, WEST } from '../../../../dev/scenarios/Driver';
+import { driveDownAndWalkOut, parkTwoLevelsDown } from '../../../../dev/scenarios/journeys';
+import { pressureOn } from '../../../../dev/scenarios/readings';
+import { at, fixAt, outcomeOf, outcomeWhen } from '../../../../test/scenario';
 
 const SAVE = { type: 'save' };
 
@@ -52,4 +53,45 @@ it("keeps the walker's level across a quick relaunch", async () => {
   );
 
   expect(walker.level).toBe(-1);
+});
+
+it('does not announce arrival above the car while the barometer warms up', async () => {
+  const { guidance } = await outcomeWhen((driver) => {
+    driveDownAndWalkOut(driver).does({ type: 'background' }).walks(SOUTH, 30).walks(EAST, 69);
+    return driver.stands(120).does({ type: 'foreground' }).stands(1).does({ type: 'find' });
+  });
+
+  expect(guidance).toMatchObject({ arrived: false, distanceM: expect.closeTo(59, -1) });
+});
+
+it("works the car's level out when the first good fix comes before the barometer is warm", async () => {
+  const { spot } = await outcomeWhen((driver) => {
+    driver.losesSignal().stands(4).does(SAVE).takesLift(3).putsPhoneAway(4);
+    return driver.getsSignal().stands(4);
+  });
+
+  expect(spot.level).toBe(-3);
+});
+
+it('takes the reading nearest to a good fix as the street, even one just after it', async () => {
+  const pressure = (t, level) => at(t, 'pressure', { hpa: pressureOn(level) });
+
+  const { spot } = await outcomeOf(
+    pressure(0, 0),
+    pressure(5, 0),
+    fixAt(10),
+    pressure(10, 1),
+    at(10, 'save'),
+  );
+
+  expect(spot.level).toBe(0);
+});
+
+it('leads back by a lift that opens straight on to the street', async () => {
+  const { guidance } = await outcomeWhen((driver) => {
+    driver.losesSignal().stands(4).does(SAVE).walks(EAST, 30).takesLift(3).stands(6);
+    return driver.getsSignal().stands(2).does({ type: 'find' }).walks(WEST, 30).stands(1);
+  });
+
+  expect(guidance.distanceM).toBeCloseTo(60, -1);
 });

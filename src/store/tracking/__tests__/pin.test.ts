@@ -51,6 +51,15 @@ describe('at Save', () => {
     expect(metresOf(spot)).toEqual([0, 0]);
   });
 
+  it("is the walker's position just after a relaunch", async () => {
+    const { spot } = await outcomeWhen((driver) => {
+      driver.stands(1).does(SAVE).losesSignal().walks(EAST, 30).stands(3);
+      return driver.does({ type: 'relaunch' }).does(SAVE);
+    });
+
+    expect(metresOf(spot)).toEqual([30, 0]);
+  });
+
   it('is nowhere after longer in the background', async () => {
     const { spot } = await outcomeOf(
       fixAt(0),
@@ -129,6 +138,14 @@ describe('anchoring', () => {
       fixAt(0),
       at(6, 'save'),
       fixAt(9, { eastM: 20, accuracyM: 18 }),
+    );
+
+    expect(metresOf(spot)).toEqual([0, 0]);
+  });
+
+  it('allows for the steps that the pedometer has yet to report', async () => {
+    const { spot } = await outcomeWhen((driver) =>
+      driver.losesSignal().does(SAVE).walks(NORTH, 32).getsSignal().walks(NORTH, 9),
     );
 
     expect(metresOf(spot)).toEqual([0, 0]);

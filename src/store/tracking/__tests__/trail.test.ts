@@ -44,6 +44,17 @@ it.each([
   expect(report).toMatchObject({ trailPoints: 3, gaps: 1 });
 });
 
+it('is recorded for the next spot when parking ended in Find my car', async () => {
+  const report = await afterSaving(
+    at(1, 'find'),
+    at(2, 'end'),
+    at(3, 'save'),
+    fixAt(4, { eastM: 20 }),
+  );
+
+  expect(report).toMatchObject({ trailPoints: 2, guidance: null });
+});
+
 it('has no gap for a speed that is only worked out between fixes', async () => {
   expect(await afterSaving(fixAt(1, { eastM: 25 }))).toMatchObject({ trailPoints: 2, gaps: 0 });
 });
