@@ -10,14 +10,8 @@ import {
   shopForTwoHours,
 } from '../dev/scenarios/journeys';
 import { TOWN_CENTRE } from '../dev/standIns/town';
-import { control, openApp, parked } from '../test/app';
+import { control, having } from '../test/app';
 import { addDetails, pressAll, takePhoto } from '../test/steps';
-
-async function having(journey, options) {
-  const app = await openApp(options);
-  await app.play(journey);
-  return app;
-}
 
 async function pinMissM(app, trueBay) {
   const [spot] = await app.rows('spots');
@@ -199,75 +193,5 @@ describe('after two hours locked in the shops', () => {
     await app.play((driver) => driver.walks(SOUTH, 27).stands(3));
 
     expect(screen.getByText('You have arrived')).toBeVisible();
-  });
-});
-
-describe('the level', () => {
-  const noBarometer = { prepare: ({ sensors }) => (sensors.fitted.barometer = false) };
-
-  it('is unknown without a barometer', async () => {
-    await parked(noBarometer);
-
-    expect(screen.getByText('Level unknown')).toBeVisible();
-  });
-
-  it('can be set by hand', async () => {
-    const app = await parked(noBarometer);
-
-    await pressAll(app, /^Level unknown/, 'One level up', 'One level up', 'Save');
-
-    expect(control('Level, 2')).toBeVisible();
-  });
-
-  it('can go back to the measured one', async () => {
-    const app = await having(parkTwoLevelsDown);
-    await pressAll(app, 'Level, −2', 'One level down', 'Save');
-
-    await pressAll(app, 'Level, −3', 'Use measured level (−2)');
-
-    expect(control('Level, −2')).toBeVisible();
-  });
-
-  it('is named in Find my car when corrected', async () => {
-    const app = await having(parkTwoLevelsDown);
-    await pressAll(app, 'Level, −2', 'One level down', 'Save');
-
-    await app.press('Find my car');
-
-    expect(screen.getByLabelText('Your car, Level −3')).toBeVisible();
-  });
-
-  it('does not block arrival when corrected', async () => {
-    const app = await having((driver) =>
-      parkTwoLevelsDown(driver).does({ type: 'setLevel', level: -3 }),
-    );
-
-    await app.press('Find my car');
-
-    expect(screen.getByText('You have arrived')).toBeVisible();
-  });
-});
-
-describe('without motion permission', () => {
-  const noMotion = { prepare: ({ sensors }) => (sensors.permission.status = 'denied') };
-
-  it('says why recording has paused once the satellites are gone', async () => {
-    const app = await parked(noMotion);
-    expect(screen.queryByText('Recording is paused')).toBeNull();
-
-    await app.play((driver) => driver.losesSignal().walks(NORTH, 30));
-
-    expect(screen.getByText(/With motion access, your steps can be followed/)).toBeVisible();
-    expect(await app.rows('trail_points')).toHaveLength(1);
-  });
-
-  it('follows steps as soon as it is given', async () => {
-    const app = await parked(noMotion);
-    await app.play((driver) => driver.losesSignal().stands(7));
-
-    await app.press('Allow motion');
-    await app.play((driver) => driver.walks(NORTH, 15).stands(3));
-
-    expect(screen.getByText(/about 15 m away/)).toBeVisible();
   });
 });

@@ -102,3 +102,10 @@ export async function parked(options) {
   await app.play((driver) => driver.stands(6));
   return app;
 }
+
+/** The app at the end of a simulated journey. */
+export async function having(journey) {
+  const app = await openApp();
+  await app.play(journey);
+  return app;
+}

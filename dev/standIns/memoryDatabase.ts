@@ -6,6 +6,7 @@ export type MemoryDatabase = DatabaseFile & {
   sql: Sql;
   /** The database file, as it would lie on disk. */
   bytes(): Uint8Array;
+  close(): void;
 };
 
 /** Real SQLite for Node, behind the same methods as expo-sqlite. */
@@ -40,5 +41,6 @@ export async function createMemoryDatabase(bytes?: Uint8Array): Promise<MemoryDa
       database = new sqlite.Database();
     },
     bytes: () => database.export(),
+    close: () => database.close(),
   };
 }

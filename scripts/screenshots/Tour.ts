@@ -23,11 +23,11 @@ export class Tour {
   }
 
   async swipeLeft(label: RegExp): Promise<void> {
-    await this.labelled(label).scrollIntoViewIfNeeded();
-    const { x, y, width } = (await this.labelled(label).boundingBox())!;
-    await this.page.mouse.move(x + width - 10, y + 20);
+    await this.page.waitForTimeout(ANIMATIONS_END_MS);
+    await this.labelled(label).hover();
+    const { x, y, height } = (await this.labelled(label).boundingBox())!;
     await this.page.mouse.down();
-    await this.page.mouse.move(x + width - 150, y + 20, { steps: 10 });
+    await this.page.mouse.move(x, y + height / 2, { steps: 10 });
     await this.page.waitForTimeout(ANIMATIONS_END_MS);
     await this.page.mouse.up();
   }
@@ -40,10 +40,20 @@ export class Tour {
     await status.filter({ hasText: 'standing still' }).waitFor({ state: 'attached' });
   }
 
-  /** Waits for some text that proves the state, and scrolls it into the picture. */
+  /** Waits for the text, and scrolls no further from the top than it takes to show it. */
+  async see(text: string | RegExp): Promise<void> {
+    await this.page
+      .getByText(text)
+      .filter({ visible: true })
+      .first()
+      .evaluate((element) => {
+        for (let box = element.parentElement; box; box = box.parentElement) box.scrollTop = 0;
+        element.scrollIntoView({ block: 'nearest' });
+      });
+  }
+
   async picture(name: string, proof: string | RegExp): Promise<void> {
-    const text = this.page.getByText(proof).filter({ visible: true }).first();
-    await text.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+    await this.see(proof);
     await this.page.waitForTimeout(ANIMATIONS_END_MS);
     const number = String(++this.pictures).padStart(2, '0');
     await this.page.screenshot({

@@ -18,6 +18,7 @@ async function onboard(tour: Tour): Promise<void> {
   await tour.picture('park-location-denied', 'Location is not allowed');
   await tour.panel('Location: granted');
   await tour.panel('Phone: Add sample history');
+  await tour.see('Last parked');
   await tour.picture('park-ready', /^Ground$/);
 }
 
@@ -105,7 +106,9 @@ async function goUnderground(tour: Tour): Promise<void> {
   await tour.press(/^Level,/);
   await tour.picture('level-sheet', 'Which level');
   await tour.press('Cancel');
+}
 
+async function getLost(tour: Tour): Promise<void> {
   await tour.panel('Driver: Drive across town');
   await tour.panel('Scenarios: Two hours in the shops');
   await tour.press('Note');
@@ -123,12 +126,16 @@ async function goUnderground(tour: Tour): Promise<void> {
   await tour.picture('find-no-compass', 'no compass');
 
   await tour.panel('Phone: No compass');
+  for (const control of ['Phone: In background', 'Clock: +15 min', 'Phone: In background']) {
+    await tour.panel(control);
+  }
   await tour.press('Save new spot');
   await tour.picture('replace-question', 'End current and save new?');
   await tour.press('End and save new');
+  await tour.picture('park-no-position', 'Keep the app open');
   await tour.panel('Motion: blocked');
   await tour.panel('Clock: +1 min');
-  await tour.picture('park-no-position', 'Recording is paused');
+  await tour.picture('park-paused', 'Allow motion');
 }
 
 async function lookBack(tour: Tour): Promise<void> {
@@ -166,6 +173,7 @@ export const JOURNEY = [
   windMeter,
   walkBack,
   goUnderground,
+  getLost,
   lookBack,
   openSettings,
 ];

@@ -1,6 +1,7 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE, usePalette } from '@/theme';
+import Divided from './Divided';
 
 type Props = { children: ReactNode };
 
@@ -12,12 +13,7 @@ export default function FigureStrip({ children }: Props): ReactNode {
   const flexDirection = useWindowDimensions().fontScale >= STACK_FROM_FONT_SCALE ? 'column' : 'row';
   return (
     <View style={[styles.strip, { backgroundColor: heroStrip, flexDirection }]}>
-      {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
-          {index > 0 && <View style={[styles.rule, { backgroundColor: heroLine }]} />}
-          {child}
-        </Fragment>
-      ))}
+      <Divided rule={[styles.rule, { backgroundColor: heroLine }]}>{children}</Divided>
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import { Children, Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, usePalette } from '@/theme';
+import Divided from './Divided';
 
 type Props = { children: ReactNode };
 
@@ -9,12 +10,7 @@ export default function Panel({ children }: Props): ReactNode {
   const { panel, border } = usePalette();
   return (
     <View style={[styles.panel, { backgroundColor: panel, borderColor: border }]}>
-      {Children.toArray(children).map((child, index) => (
-        <Fragment key={index}>
-          {index > 0 && <View style={[styles.rule, { backgroundColor: border }]} />}
-          {child}
-        </Fragment>
-      ))}
+      <Divided rule={[styles.rule, { backgroundColor: border }]}>{children}</Divided>
     </View>
   );
 }

@@ -43,7 +43,7 @@ export default function CameraGate({ children }: Props): ReactNode {
     >
       <Explainer
         icon="camera-outline"
-        title={t('photo.notAllowed')}
+        title={t(access === 'unasked' ? 'photo.needed' : 'photo.notAllowed')}
         detail={t('photo.notAllowedDetail')}
       />
     </Page>

@@ -20,7 +20,7 @@ export default function FindHero({ spot }: Props): ReactNode {
         {guidance && direction ? (
           <Directions spot={spot} guidance={guidance} direction={direction} />
         ) : (
-          <LostWords />
+          <LostWords spot={spot} />
         )}
         <FindFigures spot={spot} />
       </Hero>

@@ -127,6 +127,7 @@ export const photo = {
   torchOff: 'Torch off',
   retake: 'Retake',
   use: 'Use photo',
+  needed: 'The camera is needed',
   notAllowed: 'Camera is not allowed',
   notAllowedDetail: 'Allow the camera to photograph your spot. Photos stay on this phone.',
   allow: 'Allow camera',

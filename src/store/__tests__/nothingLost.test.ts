@@ -28,11 +28,11 @@ function afterAnyDay(promise, check) {
   const fates = fc.array(fate, { maxLength: 300, size: 'max' });
   const property = fc.asyncProperty(steps, fates, async (...day) => {
     const outcome = await playDay(...day);
-    const { sql, erase } = outcome.phone.databaseFile;
+    const { sql, close } = outcome.phone.databaseFile;
     try {
       await check({ ...outcome, query: (source) => sql.getAllAsync(source, []) });
     } finally {
-      await erase();
+      close();
     }
   });
   it(promise, () => fc.assert(property, { numRuns: RUNS }), TIMEOUT_MS);

@@ -71,15 +71,10 @@ export class Walk {
   walker(spot: Spot): Walker | null {
     if (isLost(this.leg)) return null;
     const startDoubtM = this.legFix ? this.legFix.accuracyM + (spot.accuracyM ?? 0) : 0;
-    const { level } = this;
-    if (this.currentFix)
-      return { ...this.leg.settled, level, doubtM: startDoubtM, estimated: false };
-    return {
-      ...legEnd(this.leg),
-      level,
-      doubtM: startDoubtM + legErrorM(this.leg),
-      estimated: true,
-    };
+    const estimated = this.currentFix === null;
+    const position = estimated ? legEnd(this.leg) : this.leg.settled;
+    const doubtM = startDoubtM + (estimated ? legErrorM(this.leg) : 0);
+    return { ...position, level: this.level, doubtM, estimated };
   }
 
   guidance(walker: Walker, spot: Spot): Guidance | null {
