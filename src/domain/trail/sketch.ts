@@ -24,7 +24,7 @@ export function extendSketch(sketch: Stroke[], points: TrailPoint[]): Stroke[] {
       strokes,
       added.map((point) => ({ kind: kindOf(point), vertices: [point] })),
     );
-    if (countVertices(strokes) > MOST_VERTICES) strokes = thin(strokes);
+    if (countVertices(strokes) > MOST_VERTICES) strokes = thin(strokes, finestToleranceM(strokes));
   }
   return strokes;
 }
@@ -51,7 +51,17 @@ function join(strokes: Stroke[], additions: Stroke[]): Stroke[] {
   return joined;
 }
 
-function thin(strokes: Stroke[], toleranceM = FINEST_TOLERANCE_M): Stroke[] {
+/** Detail much smaller than the segments that are left has already gone, so is not looked for. */
+function finestToleranceM(strokes: Stroke[]): number {
+  const vertices = strokes.flatMap((stroke) => stroke.vertices);
+  const lengthM = vertices.reduce(
+    (sum, to, index) => sum + metresBetween(vertices[index - 1] ?? to, to),
+    0,
+  );
+  return Math.max(FINEST_TOLERANCE_M, lengthM / vertices.length / 2);
+}
+
+function thin(strokes: Stroke[], toleranceM: number): Stroke[] {
   const simpler = strokes.map((stroke) => simplifyStroke(stroke, toleranceM));
   const visible = simpler
     .slice(1)

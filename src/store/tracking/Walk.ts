@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { metresBetween, type Offset } from '@/domain/geometry';
 import { isPlaced, offsetOf } from '@/domain/place';
 import { checkpointOf, resumeLeg } from '@/domain/position/checkpoint';
@@ -19,6 +20,7 @@ import type { Spot } from '@/domain/spot';
 import { toIso } from '@/domain/time';
 import { guide, type Guidance } from '@/domain/trail/guidance';
 import { isPointDue, isTooFast, showsMovement, type TrailPoint } from '@/domain/trail/point';
+import type { Route } from '@/domain/trail/Route';
 import type { Clock } from '@/services/clock';
 import type { StoreAccess } from '../thunk';
 import type { Altimeter } from './Altimeter';
@@ -44,6 +46,12 @@ export class Walk {
   private readonly surveyor: Surveyor;
   private readonly instruments: Instruments;
   private readonly store: StoreAccess;
+
+  /** Most readings leave the walker where they were, so the last answer is kept. */
+  private readonly wayFrom = lruMemoize(
+    (route: Route, eastM: number, northM: number, level: number | null) =>
+      route.wayFrom({ eastM, northM, level }),
+  );
 
   constructor(stored: StoredWalk, instruments: Instruments, store: StoreAccess) {
     this.leg = resumeLeg(stored.checkpoint, instruments.clock.now());
@@ -78,7 +86,7 @@ export class Walk {
   }
 
   guidance(walker: Walker, spot: Spot): Guidance | null {
-    const way = this.keeper.trail.route.wayFrom(walker);
+    const way = this.wayFrom(this.keeper.trail.route, walker.eastM, walker.northM, walker.level);
     const { goingStraight } = this.store.getState().tracking;
     return way && guide({ walker, way, carLevel: spot.level, goingStraight });
   }
