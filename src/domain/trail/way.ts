@@ -34,9 +34,11 @@ export function isStairs({ from, to }: Link): boolean {
 export function wayAlong(link: Link, position: Offset): Way {
   const { from, to } = link;
   const joinAt = closestOnSegment(position, from, to);
-  const first = toCarThrough(joinAt, from) < toCarThrough(joinAt, to) ? from : to;
+  const throughFromM = toCarThrough(joinAt, from);
+  const throughToM = toCarThrough(joinAt, to);
+  const first = throughFromM < throughToM ? from : to;
   const toJoinM = metresBetween(position, joinAt);
-  return { link, joinAt, first, toJoinM, distanceM: toJoinM + toCarThrough(joinAt, first) };
+  return { link, joinAt, first, toJoinM, distanceM: toJoinM + Math.min(throughFromM, throughToM) };
 }
 
 /** Of the links about as near as the nearest, the one with the least left to walk. */
