@@ -9,6 +9,7 @@ type Look = { width: number; height: number; colorScheme: 'light' | 'dark' };
 
 const FOLDER = 'screenshots';
 const FIRST_BUNDLE_WITHIN_MS = 600_000;
+const EACH_STEP_WITHIN_MS = 120_000;
 
 const LOOKS: Record<string, Look> = {
   '390-light': { width: 390, height: 844, colorScheme: 'light' },
@@ -21,6 +22,7 @@ async function takeTour(browser: Browser, url: string, name: string): Promise<vo
   const { colorScheme, ...viewport } = LOOKS[name]!;
   const folder = `${FOLDER}/${name}`;
   const page = await browser.newPage({ viewport, colorScheme, deviceScaleFactor: 2 });
+  page.setDefaultTimeout(EACH_STEP_WITHIN_MS);
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(String(error)));
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
@@ -40,8 +42,9 @@ async function takeTour(browser: Browser, url: string, name: string): Promise<vo
 
 async function main(names: string[]): Promise<void> {
   const known = Object.keys(LOOKS);
-  if (!names.every((name) => known.includes(name)))
+  if (!names.every((name) => known.includes(name))) {
     throw new Error(`Choose from: ${known.join(', ')}`);
+  }
 
   const executablePath =
     process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();

@@ -51,8 +51,9 @@ export function awaitsFix(spot: Spot, fix: Fix): boolean {
 export function anchor(spot: Spot, legFromCar: Leg, fix: Fix): Spot {
   const awaitedFix = isGood(fix, fix.atMs) ? null : spot.awaitedFix;
   const accuracyM = fix.accuracyM + legErrorM(legFromCar);
-  if (isLost(legFromCar) || accuracyM > (spot.accuracyM ?? Infinity))
+  if (isLost(legFromCar) || accuracyM > (spot.accuracyM ?? Infinity)) {
     return { ...spot, awaitedFix };
+  }
 
   const { eastM, northM } = legEnd(legFromCar);
   const place = placeAt({ eastM: -eastM, northM: -northM }, fix);

@@ -67,8 +67,9 @@ export class Route {
 
     this.links.add({ from: waypoint, to: next ?? waypoint });
     for (const earlier of neighbours) {
-      if (toCarThrough(earlier, waypoint) + SAME_PLACE_M < earlier.toCarM)
+      if (toCarThrough(earlier, waypoint) + SAME_PLACE_M < earlier.toCarM) {
         this.outdone.add(earlier);
+      }
     }
     return waypoint;
   }

@@ -16,8 +16,9 @@ export default function PastTrail({ spot }: Props): ReactNode {
   const [sketch, setSketch] = useState<Stroke[] | 'loading' | 'failed'>('loading');
 
   useEffect(() => {
-    if (sketch === 'loading')
+    if (sketch === 'loading') {
       dispatch(readSketch(spot.id)).then(setSketch, () => setSketch('failed'));
+    }
   }, [dispatch, sketch, spot.id]);
 
   if (sketch === 'loading') return <Spinner />;

@@ -8,8 +8,9 @@ function headingAfter(...spells) {
   let compass = null;
   let atMs = 0;
   for (const [seconds, motion] of spells) {
-    for (let tick = 0; tick < seconds * 20; tick++)
+    for (let tick = 0; tick < seconds * 20; tick++) {
       compass = followMotion(compass, motion, (atMs += 50));
+    }
   }
   return compass.turnedDeg + compass.northDeg;
 }
