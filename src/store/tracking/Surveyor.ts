@@ -1,5 +1,5 @@
 import { isGood, type Fix } from '@/domain/position/fix';
-import { isLost, type Leg } from '@/domain/position/leg';
+import { isLost, LONGEST_UNWATCHED_MS, type Leg } from '@/domain/position/leg';
 import { withLevel } from '@/domain/position/level';
 import { anchor, awaitsFix } from '@/domain/position/pin';
 import { awaitsPressure, type Spot } from '@/domain/spot';
@@ -11,7 +11,8 @@ const RECENT_READING_MS = 1500;
 
 /** Fills in what could not be known about the car at Save: where it really is, and its level. */
 export class Surveyor {
-  private awaitsStreetPressure = false;
+  /** Any later, hills and weather would be taken for levels. */
+  private awaitsStreetPressureUntilMs = -Infinity;
   private readonly altimeter: Altimeter;
   private readonly keeper: TrailKeeper;
 
@@ -24,9 +25,12 @@ export class Surveyor {
   async anchorAt(fix: Fix, legFromCar: Leg): Promise<boolean> {
     const moved = (car: Spot): Spot => (awaitsFix(car, fix) ? anchor(car, legFromCar, fix) : car);
     if (!(await this.keeper.revise(moved))) return false;
+    if (!isGood(fix, fix.atMs) || isLost(legFromCar)) return true;
 
-    this.awaitsStreetPressure = isGood(fix, fix.atMs) && !isLost(legFromCar);
-    if (this.altimeter.readingAgeMs(fix.atMs) <= RECENT_READING_MS) await this.workOutLevel();
+    this.awaitsStreetPressureUntilMs = fix.atMs + LONGEST_UNWATCHED_MS;
+    if (this.altimeter.readingAgeMs(fix.atMs) <= RECENT_READING_MS) {
+      await this.workOutLevel(fix.atMs);
+    }
     return true;
   }
 
@@ -35,17 +39,17 @@ export class Surveyor {
     if (pressureHpa !== null && awaitsPressure(spot, nowMs)) {
       await this.keeper.revise((car) => ({ ...car, pressureHpa, level }));
     }
-    await this.workOutLevel();
+    await this.workOutLevel(nowMs);
   }
 
   leavePinAsItIs(): Promise<boolean> {
     return this.keeper.revise((car) => (car.awaitedFix ? { ...car, awaitedFix: null } : car));
   }
 
-  private async workOutLevel(): Promise<void> {
+  private async workOutLevel(nowMs: number): Promise<void> {
     const groundHpa = this.altimeter.baseline?.groundHpa;
-    if (!this.awaitsStreetPressure || groundHpa === undefined) return;
-    this.awaitsStreetPressure = false;
+    if (nowMs > this.awaitsStreetPressureUntilMs || groundHpa === undefined) return;
+    this.awaitsStreetPressureUntilMs = -Infinity;
     await this.keeper.revise((car) => withLevel(car, groundHpa), groundHpa);
   }
 }

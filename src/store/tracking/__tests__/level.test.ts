@@ -95,3 +95,14 @@ it('leads back by a lift that opens straight on to the street', async () => {
 
   expect(guidance.distanceM).toBeCloseTo(60, -1);
 });
+
+it("does not work the car's level out from a street pressure read hours later", async () => {
+  const { spot } = await outcomeWhen((driver) => {
+    driver.losesSignal().stands(4).does(SAVE).takesLift(3).putsPhoneAway(4);
+    driver.getsSignal().stands(1).putsPhoneAway(7200);
+    driver.level = 5;
+    return driver.stands(4);
+  });
+
+  expect(spot.level).toBeNull();
+});
