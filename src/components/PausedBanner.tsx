@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWording } from '@/hooks/useWording';
 import { seekAccess } from '@/store/device/access';
+import { selectHasStepSensors } from '@/store/device/selectors';
 import { selectIsPaused } from '@/store/tracking/selectors';
 import Banner from './ui/Banner';
 
@@ -10,9 +11,7 @@ export default function PausedBanner(): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
   const isPaused = useAppSelector(selectIsPaused);
-  const hasSensors = useAppSelector(
-    ({ device: { hardware } }) => hardware.pedometer && hardware.compass,
-  );
+  const hasSensors = useAppSelector(selectHasStepSensors);
   if (!isPaused) return null;
 
   const allow = { label: t('walk.allowMotion'), onPress: () => dispatch(seekAccess('motion')) };

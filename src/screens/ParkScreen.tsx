@@ -4,6 +4,7 @@ import LiveMap from '@/components/map/LiveMap';
 import Page from '@/components/Page';
 import PausedBanner from '@/components/PausedBanner';
 import FigureStrip from '@/components/ui/FigureStrip';
+import { isPlaced } from '@/domain/place';
 import BayFigure from '@/features/details/BayFigure';
 import LevelFigure from '@/features/details/LevelFigure';
 import NoteAndPhoto from '@/features/details/NoteAndPhoto';
@@ -39,7 +40,7 @@ export default function ParkScreen(): ReactNode {
     </>
   );
   // Without a pin, the details are what leads back, so they come before the map.
-  const leadsWithDetails = spot.lat === null;
+  const leadsWithDetails = !isPlaced(spot);
 
   return (
     <Page footer={<ParkedActions />}>

@@ -1,7 +1,7 @@
 import { NOWHERE, placeAt, type Place } from '../place';
 import { ageMs, type Pin, type Spot } from '../spot';
 import { SECOND_MS } from '../time';
-import { isFresh, isGood, type Fix } from './fix';
+import { isGood, type Fix } from './fix';
 import { isLost, legEnd, legErrorM, type Leg } from './leg';
 import type { Walker } from './walker';
 
@@ -12,7 +12,7 @@ const ROLLING_SPEED_MPS = 2;
 const ANY_FIX_WITHIN_MS = 30 * SECOND_MS;
 
 /** The best pin that can be had without waiting. */
-export function pinAtSave(track: Track | null, latestFix: Fix | null, nowMs: number): Pin {
+export function pinAtSave(track: Track | null, freshFix: Fix | null, nowMs: number): Pin {
   if (track && isGood(track.fix, nowMs)) {
     const { lat, lon, accuracyM } = track.fix;
     return { lat, lon, accuracyM, source: 'gps', awaitedFix: null };
@@ -23,8 +23,8 @@ export function pinAtSave(track: Track | null, latestFix: Fix | null, nowMs: num
     accuracyM:
       track.fix.accuracyM + (ROLLING_SPEED_MPS * Math.abs(nowMs - track.fix.atMs)) / SECOND_MS,
   };
-  const poorFix = latestFix && isFresh(latestFix, nowMs) ? latestFix : null;
-  const best = poorFix && poorFix.accuracyM < (tracked?.accuracyM ?? Infinity) ? poorFix : tracked;
+  const best =
+    freshFix && freshFix.accuracyM < (tracked?.accuracyM ?? Infinity) ? freshFix : tracked;
   if (!best) return { ...NOWHERE, accuracyM: null, source: 'estimated', awaitedFix: 'any' };
 
   const { lat, lon, accuracyM } = best;

@@ -10,9 +10,9 @@ import Animated, {
 import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
 import Touchable from '@/components/ui/Touchable';
-import { canLocate } from '@/domain/access';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWording } from '@/hooks/useWording';
+import { selectCanLocate } from '@/store/device/selectors';
 import { saveSpot } from '@/store/parking/save';
 import { RADIUS, SPACE, usePalette } from '@/theme';
 
@@ -24,7 +24,7 @@ export default function SaveButton(): ReactNode {
   const { t } = useWording();
   const { accent, accentRim } = usePalette();
   const dispatch = useAppDispatch();
-  const canSave = useAppSelector((state) => canLocate(state.device.access.location));
+  const canSave = useAppSelector(selectCanLocate);
   const isPulsing = !useReducedMotion() && canSave;
   const diameter = Math.min(LARGEST, SHARE_OF_HEIGHT * useWindowDimensions().height);
   const disc = (times: number): ViewStyle => ({

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import Button from '@/components/ui/Button';
 import Confirmation from '@/components/ui/Confirmation';
-import { canLocate } from '@/domain/access';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWording } from '@/hooks/useWording';
+import { selectCanLocate } from '@/store/device/selectors';
 import { confirmReplace } from '@/store/parking/save';
 import { replaceAsked } from '@/store/parking/slice';
 
@@ -11,7 +11,7 @@ import { replaceAsked } from '@/store/parking/slice';
 export default function SaveNewButton(): ReactNode {
   const { t } = useWording();
   const dispatch = useAppDispatch();
-  const canSave = useAppSelector((state) => canLocate(state.device.access.location));
+  const canSave = useAppSelector(selectCanLocate);
   const isAsking = useAppSelector((state) => state.parking.askingToReplace);
   return (
     <>

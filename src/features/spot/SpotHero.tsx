@@ -11,6 +11,7 @@ import { useWording } from '@/hooks/useWording';
 import { share } from '@/store/device/otherApps';
 import { SPACE } from '@/theme';
 import ParkedSince from './ParkedSince';
+import { pinCaveat } from './pinCaveat';
 import { shareMessage } from './shareMessage';
 
 type Props = { spot: Spot; children: ReactNode };
@@ -19,11 +20,12 @@ const LONGEST_LARGE_TITLE = 16;
 
 export default function SpotHero({ spot, children }: Props): ReactNode {
   const words = useWording();
-  const { t, format, units } = words;
+  const { t } = words;
   const { clock } = useServices();
   const dispatch = useAppDispatch();
   const timer = useAppSelector((state) => state.meter.timer);
   const title = spotTitle(spot, words);
+  const caveat = pinCaveat(spot, words);
 
   return (
     <Hero>
@@ -46,9 +48,9 @@ export default function SpotHero({ spot, children }: Props): ReactNode {
         >
           {title}
         </Text>
-        {spot.source === 'estimated' && spot.accuracyM !== null && (
+        {caveat && (
           <Text variant="small" color="heroSecondaryText">
-            {t('spot.estimatedPin', { distance: format.distance(spot.accuracyM, units) })}
+            {caveat}
           </Text>
         )}
       </View>

@@ -3,22 +3,21 @@ import { expiryMs, phaseAt, type MeterTimer } from '@/domain/meter/timer';
 import { isPlaced } from '@/domain/place';
 import { shownLevel, type Spot } from '@/domain/spot';
 import type { Words } from '@/hooks/useWording';
+import { pinCaveat } from './pinCaveat';
 
 type Facts = { spot: Spot; timer: MeterTimer | null; nowMs: number };
 
 /** What someone else needs to collect the car, one fact a line. */
 export function shareMessage({ spot, timer, nowMs }: Facts, words: Words): string {
-  const { t, format, units } = words;
+  const { t, format } = words;
   const level = shownLevel(spot);
-  const doubt =
-    spot.source === 'estimated' && spot.accuracyM && format.distance(spot.accuracyM, units);
   const lines = [
     spot.street ? t('spot.shared.onStreet', { street: spot.street }) : t('spot.shared.parked'),
     level !== null && format.level(level),
     spot.bay && t('spot.bayNamed', { bay: spot.bay }),
     spot.note && t('spot.shared.note', { note: spot.note }),
     timer && meterLine(timer, nowMs, words),
-    doubt && t('spot.estimatedPin', { distance: doubt }),
+    pinCaveat(spot, words),
     isPlaced(spot) && shareUrl(spot),
   ];
   return lines.filter(Boolean).join('\n');

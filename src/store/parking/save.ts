@@ -1,4 +1,3 @@
-import { canLocate } from '@/domain/access';
 import { cancelled, type MeterTimer } from '@/domain/meter/timer';
 import { ageMs, endedSpot, newSpot, UNDO_WINDOW_MS, type Spot } from '@/domain/spot';
 import { toIso } from '@/domain/time';
@@ -8,6 +7,7 @@ import { atomically, type Sql } from '@/services/database/sql';
 import { putTimer } from '@/services/database/timers';
 import { appendPoint } from '@/services/database/trails';
 import { withDatabase, type Attempt } from '../attempt';
+import { selectCanLocate } from '../device/selectors';
 import type { Thunk } from '../thunk';
 import { removeTraces } from '../traces';
 import { newWalk, readWalk } from '../tracking/storedWalk';
@@ -21,7 +21,7 @@ async function putEnded(sql: Sql, ended: Spot, timer: MeterTimer | null): Promis
 /** Saves what is known at the moment of the tap. It waits for one transaction and nothing else. */
 export function saveSpot(replacingId?: string): Thunk<Promise<unknown>> {
   return async (dispatch, getState, { analytics, clock, newId, tracker }) => {
-    if (!canLocate(getState().device.access.location)) return;
+    if (!selectCanLocate(getState())) return;
     const spot = newSpot(newId(), tracker.whereabouts(), clock.now());
 
     return dispatch(

@@ -1,6 +1,6 @@
-import { canLocate } from '@/domain/access';
 import { ageMs, UNDO_WINDOW_MS } from '@/domain/spot';
 import { readAccess } from '../device/access';
+import { selectCanLocate } from '../device/selectors';
 import { exactAlarmsAsked } from '../meter/slice';
 import { saveSpot } from '../parking/save';
 import { replaceAsked } from '../parking/slice';
@@ -33,7 +33,7 @@ function answerSave(): Thunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
     dispatch(destinationChanged('Park'));
     await dispatch(readAccess('location'));
-    if (!canLocate(getState().device.access.location)) return;
+    if (!selectCanLocate(getState())) return;
 
     const { spot } = getState().parking;
     if (!spot) await dispatch(saveSpot());

@@ -22,7 +22,7 @@ export class Locator {
   }
 
   pin(nowMs: number): Pin {
-    return pinAtSave(this.track, this.latestFix, nowMs);
+    return pinAtSave(this.track, this.freshFix(nowMs), nowMs);
   }
 
   freshFix(nowMs: number): Fix | null {

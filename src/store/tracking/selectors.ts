@@ -1,4 +1,4 @@
-import { canLocate } from '@/domain/access';
+import { selectCanLocate, selectHasStepSensors } from '../device/selectors';
 import type { State } from '../state';
 
 /** Sensors run only while the app is in use. */
@@ -7,15 +7,15 @@ export function selectIsSensing({ device, settings }: State): boolean {
 }
 
 export function selectMayUseLocation(state: State): boolean {
-  return selectIsSensing(state) && canLocate(state.device.access.location);
+  return selectIsSensing(state) && selectCanLocate(state);
 }
 
 export function selectMayUseMotion(state: State): boolean {
   return selectIsSensing(state) && state.device.access.motion === 'granted';
 }
 
-export function selectCanCountSteps({ device: { access, hardware } }: State): boolean {
-  return access.motion === 'granted' && hardware.pedometer && hardware.compass;
+export function selectCanCountSteps(state: State): boolean {
+  return state.device.access.motion === 'granted' && selectHasStepSensors(state);
 }
 
 /** There are no satellites, and steps cannot take over. */
