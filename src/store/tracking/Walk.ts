@@ -95,7 +95,9 @@ export class Walk {
   async takeFix(fix: Fix, spot: Spot): Promise<void> {
     if (awaitsFix(spot, fix)) {
       const wholeLeg = this.instruments.pacer.unreportedSteps().reduce(withStep, this.leg);
-      if (!(await this.surveyor.anchorAt(fix, wholeLeg))) return;
+      const isAnchored = await this.surveyor.anchorAt(fix, wholeLeg);
+      const wasOvertaken = fix.atMs < Date.parse(this.keeper.lastPoint.t);
+      if (!isAnchored || wasOvertaken) return;
     }
     const car = this.store.getState().parking.spot;
     if (!car || !isPlaced(car) || !isGood(fix, fix.atMs)) return;
